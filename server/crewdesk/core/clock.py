@@ -1,0 +1,12 @@
+"""The source of the current time. SQL never calls now(), so one clock governs every rule."""
+
+from datetime import UTC, date, datetime
+from zoneinfo import ZoneInfo
+
+
+def get_current_time() -> datetime:
+    return datetime.now(UTC)
+
+
+def get_current_date(time_zone: str) -> date:
+    return datetime.now(ZoneInfo(time_zone)).date()
