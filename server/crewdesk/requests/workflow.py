@@ -1,0 +1,91 @@
+"""The actions that change the status of a request, with their effects on other domains."""
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from crewdesk.core.clock import get_current_time
+from crewdesk.decisions.models import Action
+from crewdesk.decisions.service import assign_approver
+from crewdesk.requests import service
+from crewdesk.requests.actions import begin_action, complete_action
+from crewdesk.requests.models import RequestType, ServiceRequest
+from crewdesk.requests.rules.vacation import apply_vacation_rules
+from crewdesk.users.models import User
+from crewdesk.vacation import ledger
+
+
+async def apply_submission_rules(session: AsyncSession, service_request: ServiceRequest) -> None:
+    match service_request.type:
+        case RequestType.VACATION:
+            await apply_vacation_rules(session, service_request)
+
+
+async def submit_request(
+    session: AsyncSession,
+    service_request: ServiceRequest,
+    action: Action,
+    *,
+    actor: User,
+    version: int,
+) -> None:
+    """Take `action`, which is SUBMIT or RESUBMIT."""
+    await begin_action(session, service_request, action, actor, version)
+    # One flush at the end advances the version by exactly one.
+    with session.no_autoflush:
+        await apply_submission_rules(session, service_request)
+        await assign_approver(
+            session, service_request, is_for_admins=service_request.type == RequestType.INSURANCE
+        )
+        if service_request.number is None:
+            service_request.number = await service.allocate_request_number(
+                session, actor.contractor_id
+            )
+    service_request.submitted_at = get_current_time()
+    service_request.decided_at = None
+    await complete_action(session, service_request, action, actor)
+
+
+async def withdraw_request(
+    session: AsyncSession, service_request: ServiceRequest, *, actor: User, version: int
+) -> None:
+    await begin_action(session, service_request, Action.WITHDRAW, actor, version)
+    await complete_action(session, service_request, Action.WITHDRAW, actor)
+
+
+async def decide_request(
+    session: AsyncSession,
+    service_request: ServiceRequest,
+    action: Action,
+    *,
+    actor: User,
+    version: int,
+    comment: str | None = None,
+) -> None:
+    """Take `action`, which is APPROVE, REJECT or RETURN."""
+    await begin_action(session, service_request, action, actor, version)
+    service_request.decided_at = get_current_time()
+    if action == Action.APPROVE:
+        ledger.record_taken_days(session, service_request, actor)
+    await complete_action(session, service_request, action, actor, comment)
+
+
+async def process_request(
+    session: AsyncSession,
+    service_request: ServiceRequest,
+    *,
+    actor: User,
+    version: int,
+    processed_ref: str | None,
+) -> None:
+    await begin_action(session, service_request, Action.PROCESS, actor, version)
+    service_request.processed_ref = processed_ref or None
+    await complete_action(session, service_request, Action.PROCESS, actor)
+
+
+async def cancel_vacation(
+    session: AsyncSession, vacation: ServiceRequest, *, actor: User, version: int, comment: str
+) -> None:
+    await begin_action(session, vacation, Action.CANCEL, actor, version)
+    await ledger.refund_taken_days(session, vacation, actor, reason=comment)
+    with session.no_autoflush:
+        await complete_action(session, vacation, Action.CANCEL, actor, comment)
+    vacation.cancelled_at = get_current_time()

@@ -1,0 +1,45 @@
+from datetime import date
+from decimal import Decimal
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from crewdesk.core.models import JsonObject
+from crewdesk.decisions.models import DecidableItem, HistoryRecord
+
+
+class TimesheetStatus(StrEnum):
+    DRAFT = auto()
+    SUBMITTED = auto()
+    RETURNED = auto()
+    APPROVED = auto()
+
+
+class Timesheet(DecidableItem):
+    __tablename__ = "timesheets"
+    __table_args__ = (
+        UniqueConstraint("user_id", "week_start"),
+        Index(None, "contractor_id", "week_start"),
+        Index(
+            "ix_timesheets_inbox",
+            "approver_id",
+            "submitted_at",
+            "id",
+            postgresql_where=text("status = 'submitted'"),
+        ),
+    )
+
+    week_start: Mapped[date]
+    status: Mapped[TimesheetStatus] = mapped_column(default=TimesheetStatus.DRAFT)
+    # Seven objects in date order: {date, regularHours, overtimeReferenceHours, siteCode, note}.
+    entries: Mapped[list[JsonObject]]
+    total_hours: Mapped[Decimal]
+
+
+class TimesheetAction(HistoryRecord):
+    __tablename__ = "timesheet_actions"
+    __table_args__ = (Index(None, "timesheet_id", "at"),)
+
+    timesheet_id: Mapped[UUID] = mapped_column(ForeignKey("timesheets.id"))
