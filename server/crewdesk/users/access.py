@@ -48,3 +48,10 @@ async def lock_user(session: AsyncSession, user: User) -> None:
     """Lock the row of `user` until commit and reload its columns."""
     # key_share selects FOR NO KEY UPDATE, which does not block inserts that reference the user.
     await session.refresh(user, User.__table__.columns.keys(), with_for_update={"key_share": True})
+
+
+async def lock_users(session: AsyncSession, user_filter: ColumnElement[bool]) -> None:
+    """Lock the matching rows in id order, so two overlapping calls cannot deadlock."""
+    await session.execute(
+        select(User.id).where(user_filter).order_by(User.id).with_for_update(key_share=True)
+    )

@@ -1,15 +1,20 @@
 """The parts of a user that other domains' schemas embed."""
 
+from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
 from email_validator import EmailNotValidError, validate_email
 from fastapi import Query
-from pydantic import AfterValidator
+from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
 from crewdesk.core.error_codes import ErrorCode
-from crewdesk.core.schemas import ApiModel, RequiredShortText
+from crewdesk.core.schemas import ApiModel, Quantity, RequiredShortText
+from crewdesk.mail.templates import SUPPORTED_LANGUAGES
+
+MAX_YEARLY_ENTITLEMENT = 366
+ENTITLEMENT_STEP = Decimal("0.5")
 
 
 def normalize_email(value: str) -> str:
@@ -21,7 +26,19 @@ def normalize_email(value: str) -> str:
         ) from error
 
 
+def validate_language(value: str) -> str:
+    if value not in SUPPORTED_LANGUAGES:
+        raise ValueError(f"language is not one of {SUPPORTED_LANGUAGES}")
+    return value
+
+
 EmailAddress = Annotated[RequiredShortText, AfterValidator(normalize_email)]
+
+Language = Annotated[RequiredShortText, AfterValidator(validate_language)]
+
+YearlyEntitlement = Annotated[
+    Quantity, Field(ge=0, le=MAX_YEARLY_ENTITLEMENT, multiple_of=ENTITLEMENT_STEP)
+]
 
 UserIdQuery = Annotated[UUID | None, Query(alias="userId", description="Defaults to the caller.")]
 

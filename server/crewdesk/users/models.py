@@ -10,11 +10,17 @@ from crewdesk.contractors.models import Contractor
 from crewdesk.core.clock import get_current_time
 from crewdesk.core.models import VersionedRecord
 
+DEFAULT_LANGUAGE = "en"
+
 
 class Role(StrEnum):
     EMPLOYEE = auto()
     APPROVER = auto()
     ADMIN = auto()
+
+
+# These roles can be an approver, and sign in with a one-time code by default.
+MANAGER_ROLES = (Role.APPROVER, Role.ADMIN)
 
 
 class UserStatus(StrEnum):
@@ -45,7 +51,7 @@ class User(VersionedRecord):
     password_hash: Mapped[str | None]
     # Set while password_hash is the hash of a temporary password.
     temporary_password_expires_at: Mapped[datetime | None]
-    language: Mapped[str] = mapped_column(default="en")
+    language: Mapped[str] = mapped_column(default=DEFAULT_LANGUAGE)
     receives_notification_mail: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
