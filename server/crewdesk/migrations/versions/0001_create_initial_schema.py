@@ -433,6 +433,7 @@ def upgrade() -> None:
         sa.Column("size_bytes", sa.Integer(), nullable=False),
         sa.Column("storage_key", sa.Text(), nullable=False),
         sa.Column("expiry_date", sa.Date(), nullable=True),
+        sa.Column("is_for_dependent", sa.Boolean(), nullable=False),
         sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "num_nonnulls(owner_id, candidate_id) = 1", name=op.f("ck_documents_owner_or_candidate")
@@ -448,6 +449,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("storage_key", name=op.f("uq_documents_storage_key")),
     )
     op.create_index(op.f("ix_documents_candidate_id"), "documents", ["candidate_id"], unique=False)
+    op.create_index(
+        "ix_documents_expiry",
+        "documents",
+        ["contractor_id", "expiry_date", "id"],
+        unique=False,
+        postgresql_where=sa.text("expiry_date IS NOT NULL"),
+    )
     op.create_index(
         op.f("ix_documents_owner_id_doc_type_uploaded_at_id"),
         "documents",
@@ -654,6 +662,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_request_actions_request_id_at"), table_name="request_actions")
     op.drop_table("request_actions")
     op.drop_index(op.f("ix_documents_owner_id_doc_type_uploaded_at_id"), table_name="documents")
+    op.drop_index(
+        "ix_documents_expiry",
+        table_name="documents",
+        postgresql_where=sa.text("expiry_date IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_documents_candidate_id"), table_name="documents")
     op.drop_table("documents")
     op.drop_index(
