@@ -3,9 +3,10 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from crewdesk.core.models import VersionedRecord
+from crewdesk.documents.models import Document
 
 
 class Relation(StrEnum):
@@ -24,3 +25,5 @@ class Dependent(VersionedRecord):
     document_id: Mapped[UUID | None] = mapped_column(ForeignKey("documents.id"), index=True)
     # The row outlives its deletion, so closed insurance requests still show the name.
     deleted_at: Mapped[datetime | None]
+
+    document: Mapped[Document | None] = relationship(lazy="raise_on_sql")

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from crewdesk.candidates.models import Candidate
@@ -25,6 +25,13 @@ class Document(Record):
     __table_args__ = (
         CheckConstraint("num_nonnulls(owner_id, candidate_id) = 1", name="owner_or_candidate"),
         Index(None, "owner_id", "doc_type", "uploaded_at", "id"),
+        Index(
+            "ix_documents_expiry",
+            "contractor_id",
+            "expiry_date",
+            "id",
+            postgresql_where=text("expiry_date IS NOT NULL"),
+        ),
     )
 
     contractor_id: Mapped[UUID] = mapped_column(ForeignKey("contractors.id"))
@@ -36,4 +43,6 @@ class Document(Record):
     size_bytes: Mapped[int]
     storage_key: Mapped[str] = mapped_column(unique=True)
     expiry_date: Mapped[date | None]
+    # Never reset, so a dependent's former ID document does not become the owner's own.
+    is_for_dependent: Mapped[bool] = mapped_column(default=False)
     uploaded_at: Mapped[datetime] = mapped_column(default=get_current_time)
