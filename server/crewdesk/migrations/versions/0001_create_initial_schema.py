@@ -10,6 +10,25 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "auth_throttles",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "scope",
+            sa.Enum(
+                "password_entry",
+                "code_entry",
+                "code_mail",
+                name="throttlescope",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("last_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email", "scope", name=op.f("pk_auth_throttles")),
+    )
+    op.create_table(
         "contractors",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -153,9 +172,35 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "auth_challenges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "sign_in_code",
+                "password_reset_code",
+                "set_password",
+                name="challengekind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("user_version", sa.Integer(), nullable=True),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("code_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("wrong_entry_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_challenges_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_challenges")),
+    )
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_generation", sa.Integer(), nullable=False),
         sa.Column("last_active_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
@@ -692,6 +737,7 @@ def downgrade() -> None:
     op.drop_table("candidates")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_table("auth_challenges")
     op.drop_index(op.f("ix_audit_entries_contractor_id_at_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
     op.drop_index(op.f("ix_users_contractor_id_full_name_id"), table_name="users")
@@ -701,3 +747,4 @@ def downgrade() -> None:
     op.drop_table("request_counters")
     op.drop_table("holidays")
     op.drop_table("contractors")
+    op.drop_table("auth_throttles")
