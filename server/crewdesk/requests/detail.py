@@ -4,6 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from crewdesk.decisions.transitions import list_allowed_actions
 from crewdesk.documents.models import Document
 from crewdesk.requests.models import Attachment, RequestAction, ServiceRequest
+from crewdesk.requests.rules.insurance import list_request_dependents
 from crewdesk.requests.schemas import RequestDetail, RequestSummary
 from crewdesk.requests.transitions import get_transitions
 from crewdesk.users.models import User
@@ -37,6 +38,7 @@ async def build_request_detail(
         approver=service_request.approver,
         document_ids=[document.id for document in documents],
         documents=documents,
+        dependents=await list_request_dependents(session, service_request),
         history=list(history),
         allowed_actions=allowed_actions,
     )

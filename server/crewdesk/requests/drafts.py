@@ -11,6 +11,7 @@ from crewdesk.requests import service
 from crewdesk.requests.actions import begin_action, publish_request_change
 from crewdesk.requests.models import RequestType, ServiceRequest
 from crewdesk.requests.payloads import parse_payload
+from crewdesk.requests.rules.insurance import check_dependent_ownership
 from crewdesk.requests.schemas import RequestCreateBody, RequestUpdateBody
 from crewdesk.users.models import User
 
@@ -43,6 +44,7 @@ async def create_draft(
     if service_request.user_id != actor.id:
         raise NotFoundError("request", body.id)
     if created_id:
+        await check_dependent_ownership(session, service_request)
         await service.attach_documents(session, service_request, body.document_ids)
         publish_request_change(session, service_request)
     return service_request, created_id is not None
@@ -55,6 +57,7 @@ async def update_request(
     service_request.payload = normalize_payload(service_request.type, body.payload)
     # The version also covers the attachments, so it advances even when the payload is unchanged.
     flag_modified(service_request, "payload")
+    await check_dependent_ownership(session, service_request)
     await service.detach_documents(session, service_request)
     await service.attach_documents(session, service_request, body.document_ids)
     publish_request_change(session, service_request)

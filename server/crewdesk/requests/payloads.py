@@ -4,7 +4,7 @@ from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import BeforeValidator, Field, ValidationError
+from pydantic import AfterValidator, BeforeValidator, Field, ValidationError
 
 from crewdesk.core.models import JsonObject
 from crewdesk.core.schemas import ApiModel, CalendarDate, FreeText, Quantity, ShortText
@@ -12,6 +12,16 @@ from crewdesk.core.validation import build_validation_error
 from crewdesk.requests.models import LeaveType, RequestType
 
 MAX_DEPENDENT_COUNT = 50
+
+
+def remove_duplicate_ids(ids: list[UUID]) -> list[UUID]:
+    return list(dict.fromkeys(ids))
+
+
+DependentIds = Annotated[
+    list[UUID], Field(max_length=MAX_DEPENDENT_COUNT), AfterValidator(remove_duplicate_ids)
+]
+MoneyAmount = Annotated[Quantity, Field(decimal_places=2)]
 
 
 class VacationPayload(ApiModel):
@@ -36,7 +46,7 @@ class TravelPayload(ApiModel):
     depart_date: CalendarDate | None = None
     return_date: CalendarDate | None = None
     purpose: FreeText = ""
-    advance_amount: Quantity | None = None
+    advance_amount: MoneyAmount | None = None
 
 
 class MobilizationPayload(ApiModel):
@@ -55,7 +65,7 @@ class InsuranceAction(StrEnum):
 
 class InsurancePayload(ApiModel):
     action: InsuranceAction | None = None
-    dependent_ids: list[UUID] = Field(default=[], max_length=MAX_DEPENDENT_COUNT)
+    dependent_ids: DependentIds = []
     note: FreeText = ""
 
 

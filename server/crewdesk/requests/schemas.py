@@ -1,11 +1,12 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID, uuid4
 
 from pydantic import Field, ValidationInfo, field_validator
 
-from crewdesk.core.schemas import ApiModel, ShortText, VersionBody
+from crewdesk.core.schemas import ApiModel, JsonDecimal, ShortText, VersionBody
 from crewdesk.decisions.models import Action
 from crewdesk.decisions.schemas import HistoryEntry
+from crewdesk.dependents.models import Relation
 from crewdesk.documents.schemas import DocumentSummary
 from crewdesk.requests.models import RequestStatus, RequestType
 from crewdesk.requests.payloads import PAYLOAD_MODELS, RequestPayload, UnparsedPayload
@@ -54,9 +55,27 @@ class RequestSummary(ApiModel):
         return PAYLOAD_MODELS[info.data["type"]].model_validate(payload)
 
 
+class RequestDependent(ApiModel):
+    id: UUID
+    full_name: str
+    relation: Relation
+    birth_date: date
+    deleted_at: datetime | None
+
+
 class RequestDetail(RequestSummary):
     approver: UserReference | None
     document_ids: list[UUID]
     documents: list[DocumentSummary]
+    dependents: list[RequestDependent] = Field(description="Includes those deleted since.")
     history: list[HistoryEntry] = Field(description="Oldest first.")
     allowed_actions: list[Action]
+
+
+class OvertimeWeek(ApiModel):
+    """One user's overtime hours in one contractor week."""
+
+    week_start: date
+    cap: JsonDecimal
+    used: JsonDecimal = Field(description="Submitted, approved and processed hours.")
+    available: JsonDecimal

@@ -1,5 +1,7 @@
 """The actions that change the status of a request, with their effects on other domains."""
 
+from typing import assert_never
+
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewdesk.core.clock import get_current_time
@@ -8,6 +10,10 @@ from crewdesk.decisions.service import assign_approver
 from crewdesk.requests import service
 from crewdesk.requests.actions import begin_action, complete_action
 from crewdesk.requests.models import RequestType, ServiceRequest
+from crewdesk.requests.rules.insurance import apply_insurance_rules
+from crewdesk.requests.rules.mobilization import apply_mobilization_rules
+from crewdesk.requests.rules.overtime import apply_overtime_rules
+from crewdesk.requests.rules.travel import apply_travel_rules
 from crewdesk.requests.rules.vacation import apply_vacation_rules
 from crewdesk.users.models import User
 from crewdesk.vacation import ledger
@@ -17,6 +23,16 @@ async def apply_submission_rules(session: AsyncSession, service_request: Service
     match service_request.type:
         case RequestType.VACATION:
             await apply_vacation_rules(session, service_request)
+        case RequestType.OVERTIME:
+            await apply_overtime_rules(session, service_request)
+        case RequestType.TRAVEL:
+            apply_travel_rules(service_request)
+        case RequestType.MOBILIZATION | RequestType.DEMOBILIZATION:
+            await apply_mobilization_rules(session, service_request)
+        case RequestType.INSURANCE:
+            await apply_insurance_rules(session, service_request)
+        case _:
+            assert_never(service_request.type)
 
 
 async def submit_request(

@@ -28,3 +28,9 @@ async def resolve_site_codes(
     if field_errors:
         raise FieldValidationError(field_errors)
     return {field: spellings[code.casefold()] for field, code in codes_by_field.items()}
+
+
+async def resolve_site_code(session: AsyncSession, contractor_id: UUID, site_code: str) -> str:
+    """Resolve the `siteCode` field of a request payload."""
+    codes_by_field = await resolve_site_codes(session, contractor_id, {"siteCode": site_code})
+    return codes_by_field["siteCode"]
