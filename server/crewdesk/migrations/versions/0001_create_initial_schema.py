@@ -9,6 +9,7 @@ down_revision = None
 
 
 def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
         "auth_throttles",
         sa.Column("email", sa.Text(), nullable=False),
@@ -124,6 +125,30 @@ def upgrade() -> None:
         ["contractor_id", "full_name", "id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_users_contractor_id_role_full_name_id"),
+        "users",
+        ["contractor_id", "role", "full_name", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_users_contractor_id_status_full_name_id"),
+        "users",
+        ["contractor_id", "status", "full_name", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_users_search",
+        "users",
+        ["full_name", "email", "employee_number"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={
+            "full_name": "gin_trgm_ops",
+            "email": "gin_trgm_ops",
+            "employee_number": "gin_trgm_ops",
+        },
+    )
     op.create_table(
         "audit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -212,6 +237,8 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("contractor_id", sa.Uuid(), nullable=False),
         sa.Column("full_name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
         sa.Column(
             "stage",
             sa.Enum(
@@ -243,6 +270,12 @@ def upgrade() -> None:
         ["contractor_id", "created_at", "id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_candidates_contractor_id_stage_created_at_id"),
+        "candidates",
+        ["contractor_id", "stage", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "delegations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -268,6 +301,29 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_delegations_delegate_id"), "delegations", ["delegate_id"], unique=False
+    )
+    op.create_table(
+        "invitations",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued", "sent", "failed", name="invitationstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("undelivered_password_hash", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_invitations_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_invitations")),
+    )
+    op.create_index(
+        "ix_invitations_queue",
+        "invitations",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'queued'"),
     )
     op.create_table(
         "notifications",
@@ -730,9 +786,16 @@ def downgrade() -> None:
     op.drop_table("requests")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(
+        "ix_invitations_queue",
+        table_name="invitations",
+        postgresql_where=sa.text("status = 'queued'"),
+    )
+    op.drop_table("invitations")
     op.drop_index(op.f("ix_delegations_delegate_id"), table_name="delegations")
     op.drop_index(op.f("ix_delegations_approver_id"), table_name="delegations")
     op.drop_table("delegations")
+    op.drop_index(op.f("ix_candidates_contractor_id_stage_created_at_id"), table_name="candidates")
     op.drop_index(op.f("ix_candidates_contractor_id_created_at_id"), table_name="candidates")
     op.drop_table("candidates")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
@@ -740,6 +803,18 @@ def downgrade() -> None:
     op.drop_table("auth_challenges")
     op.drop_index(op.f("ix_audit_entries_contractor_id_at_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
+    op.drop_index(
+        "ix_users_search",
+        table_name="users",
+        postgresql_using="gin",
+        postgresql_ops={
+            "full_name": "gin_trgm_ops",
+            "email": "gin_trgm_ops",
+            "employee_number": "gin_trgm_ops",
+        },
+    )
+    op.drop_index(op.f("ix_users_contractor_id_status_full_name_id"), table_name="users")
+    op.drop_index(op.f("ix_users_contractor_id_role_full_name_id"), table_name="users")
     op.drop_index(op.f("ix_users_contractor_id_full_name_id"), table_name="users")
     op.drop_index(op.f("ix_users_approver_id"), table_name="users")
     op.drop_table("users")
