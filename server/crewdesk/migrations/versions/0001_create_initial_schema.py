@@ -196,6 +196,14 @@ def upgrade() -> None:
         ["contractor_id", "at", "id"],
         unique=False,
     )
+    op.create_index(
+        "ix_audit_entries_search",
+        "audit_entries",
+        ["subject_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"subject_name": "gin_trgm_ops"},
+    )
     op.create_table(
         "auth_challenges",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -801,6 +809,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("auth_challenges")
+    op.drop_index(
+        "ix_audit_entries_search",
+        table_name="audit_entries",
+        postgresql_using="gin",
+        postgresql_ops={"subject_name": "gin_trgm_ops"},
+    )
     op.drop_index(op.f("ix_audit_entries_contractor_id_at_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
     op.drop_index(
