@@ -10,6 +10,7 @@ down_revision = None
 
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
     op.create_table(
         "auth_throttles",
         sa.Column("email", sa.Text(), nullable=False),
@@ -45,11 +46,35 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_contractors")),
     )
     op.create_table(
+        "mail_outbox",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_mail_outbox")),
+    )
+    op.create_index(
+        op.f("ix_mail_outbox_next_attempt_at"), "mail_outbox", ["next_attempt_at"], unique=False
+    )
+    op.create_table(
+        "daily_job_runs",
+        sa.Column("contractor_id", sa.Uuid(), nullable=False),
+        sa.Column("job_name", sa.Text(), nullable=False),
+        sa.Column("last_run_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["contractor_id"], ["contractors.id"], name=op.f("fk_daily_job_runs_contractor_id")
+        ),
+        sa.PrimaryKeyConstraint("contractor_id", "job_name", name=op.f("pk_daily_job_runs")),
+    )
+    op.create_table(
         "holidays",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("contractor_id", sa.Uuid(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["contractor_id"], ["contractors.id"], name=op.f("fk_holidays_contractor_id")
         ),
@@ -292,6 +317,12 @@ def upgrade() -> None:
         sa.Column("start_date", sa.Date(), nullable=False),
         sa.Column("end_date", sa.Date(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.column("approver_id"), "="),
+            (sa.text("daterange(start_date, end_date, '[]')"), "&&"),
+            using="gist",
+            name="ex_delegations_overlap",
+        ),
         sa.CheckConstraint(
             "approver_id <> delegate_id", name=op.f("ck_delegations_delegate_is_another_user")
         ),
@@ -360,6 +391,13 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "user_id", "deduplication_key", name=op.f("uq_notifications_user_id_deduplication_key")
         ),
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_index(
         op.f("ix_notifications_user_id_created_at_id"),
@@ -793,6 +831,11 @@ def downgrade() -> None:
     )
     op.drop_table("requests")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(
+        "ix_notifications_unread",
+        table_name="notifications",
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
     op.drop_table("notifications")
     op.drop_index(
         "ix_invitations_queue",
@@ -835,5 +878,8 @@ def downgrade() -> None:
     op.drop_table("sites")
     op.drop_table("request_counters")
     op.drop_table("holidays")
+    op.drop_table("daily_job_runs")
+    op.drop_index(op.f("ix_mail_outbox_next_attempt_at"), table_name="mail_outbox")
+    op.drop_table("mail_outbox")
     op.drop_table("contractors")
     op.drop_table("auth_throttles")
