@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from crewdesk.core.clock import get_current_date
-from crewdesk.core.models import Record, VersionedRecord
+from crewdesk.core.models import VersionedRecord
 
 FRIDAY = 5
 SATURDAY = 6
@@ -31,7 +31,7 @@ class Contractor(VersionedRecord):
         return get_current_date(self.time_zone)
 
 
-class Holiday(Record):
+class Holiday(VersionedRecord):
     __tablename__ = "holidays"
     __table_args__ = (UniqueConstraint("contractor_id", "date"),)
 
