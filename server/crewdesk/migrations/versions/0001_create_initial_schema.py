@@ -102,7 +102,9 @@ def upgrade() -> None:
             ["contractor_id"], ["contractors.id"], name=op.f("fk_sites_contractor_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sites")),
-        sa.UniqueConstraint("contractor_id", "code", name=op.f("uq_sites_contractor_id_code")),
+    )
+    op.create_index(
+        "uq_sites_code", "sites", ["contractor_id", sa.literal_column("lower(code)")], unique=True
     )
     op.create_table(
         "users",
@@ -473,11 +475,38 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        op.f("ix_requests_contractor_id_submitted_at_id"),
+        "requests",
+        ["contractor_id", "submitted_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_requests_contractor_id_type_end_date"),
+        "requests",
+        ["contractor_id", "type", "end_date"],
+        unique=False,
+    )
+    op.create_index(
         "ix_requests_inbox",
         "requests",
         ["approver_id", "submitted_at", "id"],
         unique=False,
         postgresql_where=sa.text("status = 'submitted'"),
+    )
+    op.create_index(
+        op.f("ix_requests_processed_ref"),
+        "requests",
+        ["processed_ref"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"processed_ref": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_requests_processing_queue",
+        "requests",
+        ["contractor_id", "decided_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'approved'"),
     )
     op.create_index(
         op.f("ix_requests_user_id_created_at_id"),
@@ -492,6 +521,13 @@ def upgrade() -> None:
         sa.Column("site_code", sa.Text(), nullable=False),
         sa.Column("start_date", sa.Date(), nullable=False),
         sa.Column("end_date", sa.Date(), nullable=True),
+        postgresql.ExcludeConstraint(
+            (sa.column("user_id"), "="),
+            (sa.text("daterange(start_date, end_date, '[]')"), "&&"),
+            using="gist",
+            name="ex_site_assignments_overlap",
+        ),
+        sa.CheckConstraint("start_date <= end_date", name=op.f("ck_site_assignments_date_order")),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_site_assignments_user_id")
         ),
@@ -827,8 +863,21 @@ def downgrade() -> None:
     op.drop_table("site_assignments")
     op.drop_index(op.f("ix_requests_user_id_created_at_id"), table_name="requests")
     op.drop_index(
+        "ix_requests_processing_queue",
+        table_name="requests",
+        postgresql_where=sa.text("status = 'approved'"),
+    )
+    op.drop_index(
+        op.f("ix_requests_processed_ref"),
+        table_name="requests",
+        postgresql_using="gin",
+        postgresql_ops={"processed_ref": "gin_trgm_ops"},
+    )
+    op.drop_index(
         "ix_requests_inbox", table_name="requests", postgresql_where=sa.text("status = 'submitted'")
     )
+    op.drop_index(op.f("ix_requests_contractor_id_type_end_date"), table_name="requests")
+    op.drop_index(op.f("ix_requests_contractor_id_submitted_at_id"), table_name="requests")
     op.drop_table("requests")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_index(
@@ -875,6 +924,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_users_contractor_id_full_name_id"), table_name="users")
     op.drop_index(op.f("ix_users_approver_id"), table_name="users")
     op.drop_table("users")
+    op.drop_index("uq_sites_code", table_name="sites")
     op.drop_table("sites")
     op.drop_table("request_counters")
     op.drop_table("holidays")
