@@ -30,6 +30,7 @@ class ErrorCode(StrEnum):
     EMPTY_FILE = auto()
     ENCRYPTED_WORKBOOK = auto()
     END_BEFORE_START = auto()
+    FILE_NAME_TOO_LONG = auto()
     FILE_TOO_LARGE = auto()
     FILE_TYPE_MISMATCH = auto()
     FORBIDDEN = auto()
