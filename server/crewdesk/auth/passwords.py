@@ -2,10 +2,12 @@
 
 import asyncio
 import secrets
+import unicodedata
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 from passlib.context import CryptContext
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewdesk.core.clock import get_current_time
 from crewdesk.users.models import User
@@ -22,15 +24,29 @@ hashing_context = CryptContext(schemes=["bcrypt_sha256"])
 hashing_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="hashing")
 
 
+async def release_connection(session: AsyncSession) -> None:
+    """Commit before hashing, so that calls queued for hashing_executor hold no connection."""
+    await session.commit()
+
+
+def normalize_secret(secret: str) -> str:
+    """Keyboards differ in whether they send a letter and its accent as one code point or two."""
+    return unicodedata.normalize("NFC", secret)
+
+
 async def hash_secret(secret: str) -> str:
     loop = asyncio.get_running_loop()
-    return await loop.run_in_executor(hashing_executor, hashing_context.hash, secret)
+    return await loop.run_in_executor(
+        hashing_executor, hashing_context.hash, normalize_secret(secret)
+    )
 
 
 async def verify_secret(secret: str, secret_hash: str | None) -> bool:
     """A `secret_hash` of None fails in the same time as a wrong secret."""
     loop = asyncio.get_running_loop()
-    return await loop.run_in_executor(hashing_executor, hashing_context.verify, secret, secret_hash)
+    return await loop.run_in_executor(
+        hashing_executor, hashing_context.verify, normalize_secret(secret), secret_hash
+    )
 
 
 def generate_temporary_password() -> str:

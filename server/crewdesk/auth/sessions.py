@@ -27,6 +27,13 @@ def check_user_enabled(user: User) -> None:
         raise ForbiddenError("Account disabled", ErrorCode.ACCOUNT_DISABLED)
 
 
+async def create_auth_session(session: AsyncSession, user: User) -> AuthSession:
+    auth_session = AuthSession(user=user)
+    session.add(auth_session)
+    await session.flush()
+    return auth_session
+
+
 async def get_active_auth_session(session: AsyncSession, auth_session_id: UUID) -> AuthSession:
     auth_session = await session.scalar(
         AUTH_SESSION_STATEMENT, {"auth_session_id": auth_session_id}
@@ -44,6 +51,41 @@ async def get_active_auth_session(session: AsyncSession, auth_session_id: UUID) 
     return auth_session
 
 
+async def rotate_refresh_token(
+    session: AsyncSession, auth_session_id: UUID, generation: int
+) -> AuthSession:
+    """Advance the session to the successor of the refresh token with `generation`.
+
+    The preceding token gets the same successor again, because its response may have been lost.
+    """
+    await session.execute(
+        select(AuthSession.id).where(AuthSession.id == auth_session_id).with_for_update()
+    )
+    auth_session = await get_active_auth_session(session, auth_session_id)
+    current_generation = auth_session.refresh_generation
+    if generation not in (current_generation, current_generation - 1):
+        await revoke_auth_session(session, auth_session_id)
+        # The error response would roll the revocation back.
+        await session.commit()
+        raise AuthenticationError(
+            ErrorCode.SESSION_REVOKED,
+            f"generation={generation} was reused at current_generation={current_generation}",
+        )
+    auth_session.refresh_generation = generation + 1
+    return auth_session
+
+
+async def revoke_auth_session(session: AsyncSession, auth_session_id: UUID) -> None:
+    """Revoke one session. A session that is already revoked or deleted is left unchanged."""
+    auth_session = await session.scalar(
+        AUTH_SESSION_STATEMENT, {"auth_session_id": auth_session_id}
+    )
+    if auth_session is None or auth_session.revoked_at:
+        return
+    auth_session.revoked_at = get_current_time()
+    publish_session_change(session, auth_session.user, auth_session.id)
+
+
 async def revoke_user_sessions(
     session: AsyncSession, user: User, *, except_session_id: UUID | None = None
 ) -> None:
@@ -56,6 +98,14 @@ async def revoke_user_sessions(
         )
         .values(revoked_at=get_current_time())
     )
+    publish_session_change(session, user, None)
+
+
+def publish_session_change(session: AsyncSession, user: User, auth_session_id: UUID | None) -> None:
     publish_change(
-        session, ResourceName.SESSION, None, contractor_id=user.contractor_id, owner_id=user.id
+        session,
+        ResourceName.SESSION,
+        auth_session_id,
+        contractor_id=user.contractor_id,
+        owner_id=user.id,
     )

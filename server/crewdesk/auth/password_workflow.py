@@ -1,0 +1,62 @@
+"""Set Password and Change Password, with their effects on sessions and on waiting items."""
+
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from crewdesk.auth import service
+from crewdesk.auth.challenges import lock_challenge, lock_challenge_user
+from crewdesk.auth.models import AuthSession, ChallengeKind
+from crewdesk.auth.passwords import hash_secret, release_connection
+from crewdesk.auth.sessions import check_user_enabled, create_auth_session, revoke_user_sessions
+from crewdesk.events.publisher import ResourceName, publish_change
+from crewdesk.users.access import lock_user
+from crewdesk.users.models import User, UserStatus
+from crewdesk.users.reassignment import reassign_submitted_items
+
+
+async def set_password(session: AsyncSession, challenge_id: UUID, password: str) -> AuthSession:
+    challenge = await lock_challenge(session, challenge_id, [ChallengeKind.SET_PASSWORD])
+    user = await lock_challenge_user(session, challenge)
+    await release_connection(session)
+    await service.check_not_temporary_password(user, password)
+    password_hash = await hash_secret(password)
+
+    # A parallel call may have used or voided the challenge while no lock was held.
+    challenge = await lock_challenge(session, challenge_id, [ChallengeKind.SET_PASSWORD])
+    user = await lock_challenge_user(session, challenge)
+    await session.delete(challenge)
+    is_first_sign_in = user.status == UserStatus.INVITED
+    user.status = UserStatus.ACTIVE
+    await replace_password(session, user, password_hash)
+    if is_first_sign_in:
+        # The items of an invited approver's people went to the administrators.
+        await reassign_submitted_items(session, user.contractor_id, User.approver_id == user.id)
+    return await create_auth_session(session, user)
+
+
+async def change_password(
+    session: AsyncSession, auth_session: AuthSession, *, current_password: str, new_password: str
+) -> None:
+    user = auth_session.user
+    verified_hash = user.password_hash
+    await service.check_current_password(session, user, current_password)
+    password_hash = await hash_secret(new_password)
+
+    # A reset or a deactivation may have committed during the hashing.
+    await lock_user(session, user)
+    check_user_enabled(user)
+    if user.password_hash != verified_hash:
+        raise service.WrongPasswordError
+    await replace_password(session, user, password_hash, except_session_id=auth_session.id)
+
+
+async def replace_password(
+    session: AsyncSession, user: User, password_hash: str, *, except_session_id: UUID | None = None
+) -> None:
+    user.password_hash = password_hash
+    user.temporary_password_expires_at = None
+    await revoke_user_sessions(session, user, except_session_id=except_session_id)
+    publish_change(
+        session, ResourceName.USER, user.id, contractor_id=user.contractor_id, owner_id=user.id
+    )
