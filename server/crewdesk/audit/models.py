@@ -3,10 +3,11 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from crewdesk.core.clock import get_current_time
 from crewdesk.core.models import JsonObject, Record
+from crewdesk.users.models import User
 
 
 class AuditEvent(StrEnum):
@@ -32,7 +33,15 @@ class AuditEvent(StrEnum):
 
 class AuditEntry(Record):
     __tablename__ = "audit_entries"
-    __table_args__ = (Index(None, "contractor_id", "at", "id"),)
+    __table_args__ = (
+        Index(None, "contractor_id", "at", "id"),
+        Index(
+            "ix_audit_entries_search",
+            "subject_name",
+            postgresql_using="gin",
+            postgresql_ops={"subject_name": "gin_trgm_ops"},
+        ),
+    )
 
     contractor_id: Mapped[UUID] = mapped_column(ForeignKey("contractors.id"))
     # None for an operator command.
@@ -43,3 +52,5 @@ class AuditEntry(Record):
     # [{field, before, after}], with camelCase field names and display values instead of ids.
     changes: Mapped[list[JsonObject]]
     at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    actor: Mapped[User | None] = relationship(lazy="raise_on_sql")

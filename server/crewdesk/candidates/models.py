@@ -19,10 +19,15 @@ class CandidateStage(StrEnum):
 
 class Candidate(VersionedRecord):
     __tablename__ = "candidates"
-    __table_args__ = (Index(None, "contractor_id", "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "contractor_id", "created_at", "id"),
+        Index(None, "contractor_id", "stage", "created_at", "id"),
+    )
 
     contractor_id: Mapped[UUID] = mapped_column(ForeignKey("contractors.id"))
     full_name: Mapped[str]
+    email: Mapped[str | None]
+    phone: Mapped[str | None]
     stage: Mapped[CandidateStage] = mapped_column(default=CandidateStage.APPLIED)
     notes: Mapped[str] = mapped_column(default="")
     # The account that hiring created.

@@ -32,12 +32,23 @@ def validate_language(value: str) -> str:
     return value
 
 
+def validate_entitlement_step(days: Decimal) -> Decimal:
+    # pydantic's multiple_of runs before the bounds, and raises InvalidOperation for 1e30.
+    if days % ENTITLEMENT_STEP:
+        raise PydanticCustomError(
+            ErrorCode.INVALID_STEP.value,
+            "days is not a multiple of {step}",
+            {"step": ENTITLEMENT_STEP},
+        )
+    return days
+
+
 EmailAddress = Annotated[RequiredShortText, AfterValidator(normalize_email)]
 
 Language = Annotated[RequiredShortText, AfterValidator(validate_language)]
 
 YearlyEntitlement = Annotated[
-    Quantity, Field(ge=0, le=MAX_YEARLY_ENTITLEMENT, multiple_of=ENTITLEMENT_STEP)
+    Quantity, Field(ge=0, le=MAX_YEARLY_ENTITLEMENT), AfterValidator(validate_entitlement_step)
 ]
 
 UserIdQuery = Annotated[UUID | None, Query(alias="userId", description="Defaults to the caller.")]

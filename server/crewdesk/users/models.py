@@ -11,6 +11,7 @@ from crewdesk.core.clock import get_current_time
 from crewdesk.core.models import VersionedRecord
 
 DEFAULT_LANGUAGE = "en"
+SEARCH_COLUMN_NAMES = ("full_name", "email", "employee_number")
 
 
 class Role(StrEnum):
@@ -35,6 +36,14 @@ class User(VersionedRecord):
         UniqueConstraint("contractor_id", "employee_number"),
         CheckConstraint("approver_id <> id", name="approver_is_another_user"),
         Index(None, "contractor_id", "full_name", "id"),
+        Index(None, "contractor_id", "role", "full_name", "id"),
+        Index(None, "contractor_id", "status", "full_name", "id"),
+        Index(
+            "ix_users_search",
+            *SEARCH_COLUMN_NAMES,
+            postgresql_using="gin",
+            postgresql_ops=dict.fromkeys(SEARCH_COLUMN_NAMES, "gin_trgm_ops"),
+        ),
     )
 
     contractor_id: Mapped[UUID] = mapped_column(ForeignKey("contractors.id"))
