@@ -102,3 +102,4 @@ class ErrorCode(StrEnum):
     WORKBOOK_TOO_LARGE = auto()
     WORKING_DAY_REQUIRED = auto()
     WRONG_PASSWORD = auto()
+    ZERO_ADJUSTMENT = auto()
