@@ -353,7 +353,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("undelivered_password_hash", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_invitations_user_id")),
