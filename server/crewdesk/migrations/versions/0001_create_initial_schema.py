@@ -133,6 +133,14 @@ def upgrade() -> None:
         sa.Column("language", sa.Text(), nullable=False),
         sa.Column("receives_notification_mail", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(full_name || ' ' || email || ' ' || employee_number)", persisted=True
+            ),
+            nullable=False,
+        ),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.CheckConstraint("approver_id <> id", name=op.f("ck_users_approver_is_another_user")),
         sa.ForeignKeyConstraint(["approver_id"], ["users.id"], name=op.f("fk_users_approver_id")),
@@ -167,13 +175,13 @@ def upgrade() -> None:
     op.create_index(
         "ix_users_search",
         "users",
-        ["full_name", "email", "employee_number"],
+        ["full_name", "employee_number", "search_text"],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={
             "full_name": "gin_trgm_ops",
-            "email": "gin_trgm_ops",
             "employee_number": "gin_trgm_ops",
+            "search_text": "gin_trgm_ops",
         },
     )
     op.create_table(
@@ -915,8 +923,8 @@ def downgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={
             "full_name": "gin_trgm_ops",
-            "email": "gin_trgm_ops",
             "employee_number": "gin_trgm_ops",
+            "search_text": "gin_trgm_ops",
         },
     )
     op.drop_index(op.f("ix_users_contractor_id_status_full_name_id"), table_name="users")
