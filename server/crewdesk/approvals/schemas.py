@@ -1,6 +1,5 @@
 from datetime import date, datetime
 from enum import StrEnum, auto
-from typing import Literal
 from uuid import UUID
 
 from pydantic import Field
@@ -8,7 +7,6 @@ from pydantic import Field
 from crewdesk.core.limits import MAX_BULK_ITEM_COUNT
 from crewdesk.core.schemas import ApiModel, JsonDecimal
 from crewdesk.decisions.schemas import BulkItem
-from crewdesk.requests.models import RequestType
 from crewdesk.requests.payloads import RequestPayload
 from crewdesk.timesheets.schemas import TimesheetFlag
 from crewdesk.users.fields import UserReference
@@ -19,7 +17,16 @@ class ApprovalKind(StrEnum):
     TIMESHEET = auto()
 
 
-ApprovalType = RequestType | Literal["timesheet"]
+class ApprovalType(StrEnum):
+    """Timesheet, and every RequestType."""
+
+    TIMESHEET = auto()
+    VACATION = auto()
+    OVERTIME = auto()
+    TRAVEL = auto()
+    MOBILIZATION = auto()
+    DEMOBILIZATION = auto()
+    INSURANCE = auto()
 
 
 class ApprovalItem(ApiModel):

@@ -8,21 +8,19 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from crewdesk.approvals.schemas import ApprovalCounts, ApprovalItem, ApprovalKind, ApprovalType
 from crewdesk.core.pagination import Page, PageParams, fetch_page
 from crewdesk.decisions.service import build_decider_filter
-from crewdesk.requests.models import RequestStatus, RequestType, ServiceRequest
+from crewdesk.requests.models import RequestStatus, ServiceRequest
 from crewdesk.requests.payloads import parse_payload
 from crewdesk.timesheets.flags import build_flags_column
 from crewdesk.timesheets.models import Timesheet, TimesheetStatus
 from crewdesk.users.fields import UserReference
 from crewdesk.users.models import User
 
-TIMESHEET_TYPE = "timesheet"
-
 SUBMITTED_TIMESHEETS = select(
     Timesheet.id,
     Timesheet.user_id,
     Timesheet.version,
     Timesheet.submitted_at,
-    literal(TIMESHEET_TYPE).label("type"),
+    literal(ApprovalType.TIMESHEET.value).label("type"),
     null().label("number"),
     null().cast(ServiceRequest.payload.type).label("payload"),
     Timesheet.week_start,
@@ -52,7 +50,7 @@ def select_pending_items(actor: User) -> Subquery:
 
 
 def build_approval_item(row: Row[*tuple[Any, ...]]) -> ApprovalItem:
-    is_timesheet = row.type == TIMESHEET_TYPE
+    is_timesheet = row.type == ApprovalType.TIMESHEET
     return ApprovalItem(
         kind=ApprovalKind.TIMESHEET if is_timesheet else ApprovalKind.REQUEST,
         id=row.id,
@@ -79,7 +77,7 @@ async def list_pending_items(
         *(column for column in items.c if column is not items.c.entries),
         User.full_name,
         User.employee_number,
-        case((items.c.type == TIMESHEET_TYPE, flags)).label("flags"),
+        case((items.c.type == ApprovalType.TIMESHEET, flags)).label("flags"),
     ).join_from(items, User, User.id == items.c.user_id)
     if item_type:
         statement = statement.where(items.c.type == item_type)
@@ -100,7 +98,7 @@ async def count_pending_items(session: AsyncSession, actor: User) -> ApprovalCou
         func.min(items.c.submitted_at).label("oldest_submitted_at"),
     ).group_by(items.c.type)
     rows = (await session.execute(statement)).all()
-    counts_by_type = dict.fromkeys([*RequestType, TIMESHEET_TYPE], 0)
+    counts_by_type = dict.fromkeys(ApprovalType, 0)
     counts_by_type.update({row.type: row.item_count for row in rows})
     return ApprovalCounts(
         total=sum(counts_by_type.values()),

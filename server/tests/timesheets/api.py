@@ -24,3 +24,7 @@ async def post_timesheet_action(client, previous_response, action, **fields):
 async def submit_timesheet(client, week_start=LAST_WEEK_START, entries=None):
     draft_response = await save_timesheet(client, week_start, entries)
     return await post_timesheet_action(client, draft_response, "submit")
+
+
+async def return_timesheet(client, previous_response):
+    return await post_timesheet_action(client, previous_response, "return", comment="Check Sunday")
