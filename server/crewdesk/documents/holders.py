@@ -22,7 +22,7 @@ async def find_holder_params(session: AsyncSession, document: Document) -> Error
     """Return the error params that name one holder of `document`, or None if it has none."""
     if document.candidate_id:
         candidate = await session.get_one(Candidate, document.candidate_id)
-        return {"holder": "candidate", "candidateId": candidate.id, "name": candidate.full_name}
+        return {"holder": "candidate", "candidateId": candidate.id, "fullName": candidate.full_name}
 
     service_request = await session.scalar(
         select(ServiceRequest)
@@ -41,5 +41,5 @@ async def find_holder_params(session: AsyncSession, document: Document) -> Error
 
     dependent = await session.scalar(select(Dependent).where(Dependent.document_id == document.id))
     if dependent:
-        return {"holder": "dependent", "dependentId": dependent.id, "name": dependent.full_name}
+        return {"holder": "dependent", "dependentId": dependent.id, "fullName": dependent.full_name}
     return None

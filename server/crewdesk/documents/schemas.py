@@ -2,11 +2,12 @@ from datetime import date, datetime
 from uuid import UUID
 
 from fastapi import UploadFile
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from crewdesk.core.schemas import ApiModel, CalendarDate
 from crewdesk.decisions.models import Action
 from crewdesk.documents.models import DocumentType
+from crewdesk.requests.payloads import remove_blank_fields
 from crewdesk.users.fields import UserReference
 
 
@@ -19,6 +20,12 @@ class DocumentUploadForm(ApiModel):
         default=False,
         description="Keeps the file from superseding the caller's own document of this type.",
     )
+
+    @model_validator(mode="before")
+    @classmethod
+    def ignore_blank_fields(cls, form: object) -> object:
+        """A multipart body cannot express null."""
+        return remove_blank_fields(form)
 
 
 class DocumentSummary(ApiModel):

@@ -7,6 +7,7 @@ row is committed. It identifies the files that a killed server process left with
 import asyncio
 import os
 from collections.abc import AsyncIterator, Iterable
+from contextlib import suppress
 from datetime import datetime
 from pathlib import Path
 from uuid import uuid4
@@ -29,11 +30,13 @@ def delete_pending_marker(storage_directory: Path, storage_key: str) -> None:
 
 
 def list_pending_keys(storage_directory: Path, created_before: datetime) -> list[str]:
-    return [
-        marker.name
-        for marker in (storage_directory / PENDING_DIRECTORY_NAME).glob("*")
-        if marker.stat().st_mtime < created_before.timestamp()
-    ]
+    storage_keys = []
+    for marker in (storage_directory / PENDING_DIRECTORY_NAME).glob("*"):
+        # An upload that finishes meanwhile deletes its own marker.
+        with suppress(FileNotFoundError):
+            if marker.stat().st_mtime < created_before.timestamp():
+                storage_keys.append(marker.name)
+    return storage_keys
 
 
 def delete_files(storage_directory: Path, storage_keys: Iterable[str]) -> None:
