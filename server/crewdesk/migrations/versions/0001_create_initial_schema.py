@@ -625,6 +625,7 @@ def upgrade() -> None:
         sa.Column("storage_key", sa.Text(), nullable=False),
         sa.Column("expiry_date", sa.Date(), nullable=True),
         sa.Column("is_for_dependent", sa.Boolean(), nullable=False),
+        sa.Column("is_superseded", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "num_nonnulls(owner_id, candidate_id) = 1", name=op.f("ck_documents_owner_or_candidate")
@@ -645,7 +646,7 @@ def upgrade() -> None:
         "documents",
         ["contractor_id", "expiry_date", "id"],
         unique=False,
-        postgresql_where=sa.text("expiry_date IS NOT NULL"),
+        postgresql_where=sa.text("expiry_date IS NOT NULL AND NOT is_superseded"),
     )
     op.create_index(
         op.f("ix_documents_owner_id_doc_type_uploaded_at_id"),
@@ -856,7 +857,7 @@ def downgrade() -> None:
     op.drop_index(
         "ix_documents_expiry",
         table_name="documents",
-        postgresql_where=sa.text("expiry_date IS NOT NULL"),
+        postgresql_where=sa.text("expiry_date IS NOT NULL AND NOT is_superseded"),
     )
     op.drop_index(op.f("ix_documents_candidate_id"), table_name="documents")
     op.drop_table("documents")
