@@ -2,13 +2,13 @@
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from crewdesk.decisions.locking import lock_item_owner
 from crewdesk.decisions.models import Action
 from crewdesk.decisions.transitions import authorize_transition
 from crewdesk.events.publisher import ResourceName, publish_change
 from crewdesk.notifications.item_actions import enqueue_action_notifications
 from crewdesk.requests.models import RequestAction, ServiceRequest
 from crewdesk.requests.transitions import get_transitions
-from crewdesk.users.access import lock_user
 from crewdesk.users.models import User
 
 
@@ -39,7 +39,7 @@ async def begin_action(
         status=service_request.status,
         transitions=get_transitions(service_request),
     )
-    await lock_user(session, service_request.owner)
+    await lock_item_owner(session, service_request)
 
 
 async def complete_action(

@@ -7,6 +7,8 @@ from sqlalchemy import ColumnElement, and_
 
 from crewdesk.requests.models import RequestStatus, RequestType, ServiceRequest
 
+PAYLOAD_SITE_CODE: ColumnElement[str] = ServiceRequest.payload["siteCode"].as_string()
+
 
 def build_period_filter(
     request_type: RequestType,

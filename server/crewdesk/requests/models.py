@@ -35,6 +35,8 @@ class LeaveType(StrEnum):
     UNPAID = auto()
 
 
+MOBILIZATION_TYPES = (RequestType.MOBILIZATION, RequestType.DEMOBILIZATION)
+
 OPEN_STATUSES = (RequestStatus.SUBMITTED, RequestStatus.RETURNED, RequestStatus.APPROVED)
 GRANTED_STATUSES = (RequestStatus.APPROVED, RequestStatus.PROCESSED)
 # A request in one of these statuses reserves its dates or hours.
@@ -52,6 +54,21 @@ class ServiceRequest(DecidableItem):
             "submitted_at",
             "id",
             postgresql_where=text("status = 'submitted'"),
+        ),
+        Index(
+            "ix_requests_processing_queue",
+            "contractor_id",
+            "decided_at",
+            "id",
+            postgresql_where=text("status = 'approved'"),
+        ),
+        Index(None, "contractor_id", "submitted_at", "id"),
+        Index(None, "contractor_id", "type", "end_date"),
+        Index(
+            None,
+            "processed_ref",
+            postgresql_using="gin",
+            postgresql_ops={"processed_ref": "gin_trgm_ops"},
         ),
     )
 

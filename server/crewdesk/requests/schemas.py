@@ -1,6 +1,8 @@
 from datetime import date, datetime
+from typing import Annotated
 from uuid import UUID, uuid4
 
+from fastapi import Query
 from pydantic import Field, ValidationInfo, field_validator
 
 from crewdesk.core.schemas import ApiModel, JsonDecimal, ShortText, VersionBody
@@ -13,6 +15,8 @@ from crewdesk.requests.payloads import PAYLOAD_MODELS, RequestPayload, UnparsedP
 from crewdesk.users.fields import UserReference
 
 MAX_ATTACHMENT_COUNT = 10
+
+RequestTypeQuery = Annotated[RequestType | None, Query(alias="type")]
 
 
 class RequestContent(ApiModel):

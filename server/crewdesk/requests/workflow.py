@@ -4,17 +4,20 @@ from typing import assert_never
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from crewdesk.audit.models import AuditEvent
+from crewdesk.audit.recorder import record_audit_entry
 from crewdesk.core.clock import get_current_time
 from crewdesk.decisions.models import Action
 from crewdesk.decisions.service import assign_approver
 from crewdesk.requests import service
 from crewdesk.requests.actions import begin_action, complete_action
-from crewdesk.requests.models import RequestType, ServiceRequest
+from crewdesk.requests.models import MOBILIZATION_TYPES, RequestType, ServiceRequest
 from crewdesk.requests.rules.insurance import apply_insurance_rules
 from crewdesk.requests.rules.mobilization import apply_mobilization_rules
 from crewdesk.requests.rules.overtime import apply_overtime_rules
 from crewdesk.requests.rules.travel import apply_travel_rules
 from crewdesk.requests.rules.vacation import apply_vacation_rules
+from crewdesk.sites.assignments import update_assignments
 from crewdesk.users.models import User
 from crewdesk.vacation import ledger
 
@@ -93,6 +96,8 @@ async def process_request(
     processed_ref: str | None,
 ) -> None:
     await begin_action(session, service_request, Action.PROCESS, actor, version)
+    if service_request.type in MOBILIZATION_TYPES:
+        await update_assignments(session, service_request)
     service_request.processed_ref = processed_ref or None
     await complete_action(session, service_request, Action.PROCESS, actor)
 
@@ -105,3 +110,15 @@ async def cancel_vacation(
     with session.no_autoflush:
         await complete_action(session, vacation, Action.CANCEL, actor, comment)
     vacation.cancelled_at = get_current_time()
+    record_audit_entry(
+        session,
+        actor,
+        AuditEvent.VACATION_CANCELLED,
+        vacation.owner.full_name,
+        after={
+            "startDate": vacation.start_date,
+            "endDate": vacation.end_date,
+            "days": vacation.days,
+            "reason": comment,
+        },
+    )

@@ -1,23 +1,25 @@
 from datetime import date
 
-from sqlalchemy import ScalarSelect, or_, select
+from sqlalchemy import ColumnElement, ScalarSelect, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewdesk.sites.models import SiteAssignment
 from crewdesk.users.models import User
 
 
+def build_assignment_filter(day: date) -> ColumnElement[bool]:
+    """Match the assignments that include `day`. A user has at most one."""
+    return and_(
+        SiteAssignment.start_date <= day,
+        or_(SiteAssignment.end_date.is_(None), SiteAssignment.end_date >= day),
+    )
+
+
 def select_assigned_site_code(day: date) -> ScalarSelect[str]:
     """Select the site of the enclosing query's User on `day`; NULL when unassigned."""
     return (
         select(SiteAssignment.site_code)
-        .where(
-            SiteAssignment.user_id == User.id,
-            SiteAssignment.start_date <= day,
-            or_(SiteAssignment.end_date.is_(None), SiteAssignment.end_date >= day),
-        )
-        .order_by(SiteAssignment.start_date.desc())
-        .limit(1)
+        .where(SiteAssignment.user_id == User.id, build_assignment_filter(day))
         .correlate(User)
         .scalar_subquery()
     )

@@ -1,7 +1,8 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from crewdesk.core.models import Record, VersionedRecord
@@ -9,7 +10,7 @@ from crewdesk.core.models import Record, VersionedRecord
 
 class Site(VersionedRecord):
     __tablename__ = "sites"
-    __table_args__ = (UniqueConstraint("contractor_id", "code"),)
+    __table_args__ = (Index("uq_sites_code", "contractor_id", text("lower(code)"), unique=True),)
 
     contractor_id: Mapped[UUID] = mapped_column(ForeignKey("contractors.id"))
     code: Mapped[str]
@@ -21,7 +22,15 @@ class SiteAssignment(Record):
     """A period, both dates inclusive, in which a user works at a site."""
 
     __tablename__ = "site_assignments"
-    __table_args__ = (Index(None, "user_id", "start_date"),)
+    __table_args__ = (
+        Index(None, "user_id", "start_date"),
+        CheckConstraint("start_date <= end_date", name="date_order"),
+        ExcludeConstraint(
+            ("user_id", "="),
+            (text("daterange(start_date, end_date, '[]')"), "&&"),
+            name="ex_site_assignments_overlap",
+        ),
+    )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     # A code and not a foreign key, because free text is accepted while the site list is empty.

@@ -1,12 +1,19 @@
 from collections.abc import Mapping
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewdesk.core.error_codes import ErrorCode
 from crewdesk.core.errors import FieldError, FieldValidationError
 from crewdesk.sites.models import Site
+
+
+def build_site_code_filter(
+    column: SQLColumnExpression[str], site_code: str | SQLColumnExpression[str]
+) -> ColumnElement[bool]:
+    """Compare without regard to case, because a code may have been entered as free text."""
+    return func.lower(column) == func.lower(site_code)
 
 
 async def resolve_site_codes(
