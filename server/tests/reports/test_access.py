@@ -1,0 +1,35 @@
+import pytest
+
+from crewdesk.users.models import Role
+from tests.reports.api import get_summary
+from tests.requests.api import post_action, submit_overtime
+
+REPORT_PATHS = ["payroll", "payroll/summary", "client-statement", "client-statement/summary"]
+
+
+@pytest.mark.parametrize("path", REPORT_PATHS)
+async def test_approver_is_forbidden(approver_client, path):
+    response = await approver_client.get(f"/reports/{path}?month=2027-01")
+
+    assert response.status_code == 403
+
+
+@pytest.mark.parametrize("report_name", ["payroll", "client-statement"])
+async def test_hours_of_another_contractor_are_excluded(
+    factory, create_client, approve_hours, approver_client, employee_client, report_name
+):
+    await approve_hours("2027-01-03", {"2027-01-03": 8})
+    await post_action(approver_client, await submit_overtime(employee_client), "approve")
+    other_admin = await factory.create_user(await factory.create_contractor(), role=Role.ADMIN)
+
+    summary = await get_summary(await create_client(other_admin), report_name, "2027-01")
+
+    assert (summary["regularHours"], summary["overtimeHours"]) == (0, 0)
+
+
+@pytest.mark.parametrize("month", ["2027-13", "2027-1", "9999-12", "٢٠٢٧-01", "2027-01\n"])
+async def test_invalid_month_is_refused(admin_client, month):
+    response = await admin_client.get("/reports/payroll", params={"month": month})
+
+    assert response.status_code == 422
+    assert response.json()["fields"]["month"]["code"] == "invalid_value"
