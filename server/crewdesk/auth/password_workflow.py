@@ -1,16 +1,18 @@
-"""Set Password and Change Password, with their effects on sessions and on waiting items."""
+"""Sets, changes and resets a password, with the effects on sessions and submitted items."""
 
 from uuid import UUID
 
+from sqlalchemy import or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewdesk.auth import service
 from crewdesk.auth.challenges import lock_challenge, lock_challenge_user
 from crewdesk.auth.models import AuthSession, ChallengeKind
-from crewdesk.auth.passwords import hash_secret, release_connection
+from crewdesk.auth.passwords import hash_secret, issue_temporary_password, release_connection
 from crewdesk.auth.sessions import check_user_enabled, create_auth_session, revoke_user_sessions
+from crewdesk.auth.throttling import clear_throttles
 from crewdesk.events.publisher import ResourceName, publish_change
-from crewdesk.users.access import lock_user
+from crewdesk.users.access import lock_user, lock_users
 from crewdesk.users.models import User, UserStatus
 from crewdesk.users.reassignment import reassign_submitted_items
 
@@ -24,14 +26,19 @@ async def set_password(session: AsyncSession, challenge_id: UUID, password: str)
 
     # A parallel call may have used or voided the challenge while no lock was held.
     challenge = await lock_challenge(session, challenge_id, [ChallengeKind.SET_PASSWORD])
+    is_assigned = User.approver_id == user.id
+    # Locking the assigned users in a later statement could deadlock with an administrator's edit.
+    await lock_users(session, or_(User.id == user.id, is_assigned))
     user = await lock_challenge_user(session, challenge)
     await session.delete(challenge)
     is_first_sign_in = user.status == UserStatus.INVITED
     user.status = UserStatus.ACTIVE
-    await replace_password(session, user, password_hash)
+    user.password_hash = password_hash
+    user.temporary_password_expires_at = None
+    await complete_password_change(session, user)
     if is_first_sign_in:
-        # The items of an invited approver's people went to the administrators.
-        await reassign_submitted_items(session, user.contractor_id, User.approver_id == user.id)
+        # While an approver is invited, their users' items are assigned to the administrators.
+        await reassign_submitted_items(session, user.contractor_id, is_assigned)
     return await create_auth_session(session, user)
 
 
@@ -48,15 +55,23 @@ async def change_password(
     check_user_enabled(user)
     if user.password_hash != verified_hash:
         raise service.WrongPasswordError
-    await replace_password(session, user, password_hash, except_session_id=auth_session.id)
-
-
-async def replace_password(
-    session: AsyncSession, user: User, password_hash: str, *, except_session_id: UUID | None = None
-) -> None:
     user.password_hash = password_hash
-    user.temporary_password_expires_at = None
+    await complete_password_change(session, user, except_session_id=auth_session.id)
+
+
+async def reset_password(session: AsyncSession, user: User) -> str:
+    """Give the locked `user` a temporary password, and return it in clear text."""
+    temporary_password = await issue_temporary_password(user)
+    await complete_password_change(session, user)
+    return temporary_password
+
+
+async def complete_password_change(
+    session: AsyncSession, user: User, *, except_session_id: UUID | None = None
+) -> None:
     await revoke_user_sessions(session, user, except_session_id=except_session_id)
+    # Failures against the former password must not delay the first sign-in with the new one.
+    await clear_throttles(session, user.email)
     publish_change(
         session, ResourceName.USER, user.id, contractor_id=user.contractor_id, owner_id=user.id
     )

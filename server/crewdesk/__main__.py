@@ -1,0 +1,3 @@
+from crewdesk.cli import app
+
+app(prog_name="python -m crewdesk")
