@@ -1,14 +1,34 @@
 """Appends entries to the vacation ledger."""
 
 from decimal import Decimal
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, literal, select
+from sqlalchemy import ColumnElement, exists, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from crewdesk.events.publisher import ResourceName, publish_change
 from crewdesk.requests.models import LeaveType, ServiceRequest
 from crewdesk.users.models import User, UserStatus
 from crewdesk.vacation.models import LedgerEntry, LedgerKind
+
+
+def publish_balance_change(
+    session: AsyncSession, contractor_id: UUID, user_id: UUID | None
+) -> None:
+    """`user_id` is None when the balances of many users changed."""
+    publish_change(
+        session, ResourceName.VACATION, None, contractor_id=contractor_id, owner_id=user_id
+    )
+
+
+def build_granted_filter(year: int) -> ColumnElement[bool]:
+    """Match the users who hold the entitlement of `year`."""
+    return exists().where(
+        LedgerEntry.user_id == User.id,
+        LedgerEntry.year == year,
+        LedgerEntry.kind == LedgerKind.ENTITLEMENT,
+    )
 
 
 async def grant_entitlements(
@@ -21,10 +41,11 @@ async def grant_entitlements(
         literal(year),
         literal(LedgerKind.ENTITLEMENT.value),
         User.yearly_entitlement,
-    ).where(user_filter, User.status != UserStatus.DISABLED)
+    ).where(user_filter, User.status != UserStatus.DISABLED, ~build_granted_filter(year))
     granted_ids = await session.scalars(
         insert(LedgerEntry)
-        .from_select(["id", "user_id", "year", "kind", "days"], grants)
+        # Concurrent grants insert in the same order, so they cannot deadlock on the unique index.
+        .from_select(["id", "user_id", "year", "kind", "days"], grants.order_by(User.id))
         .on_conflict_do_nothing()
         .returning(LedgerEntry.id)
     )
@@ -54,6 +75,7 @@ def append_linked_entry(
             actor_id=actor.id,
         )
     )
+    publish_balance_change(session, vacation.contractor_id, vacation.user_id)
 
 
 def record_taken_days(session: AsyncSession, service_request: ServiceRequest, actor: User) -> None:

@@ -1,0 +1,33 @@
+import pytest
+
+from tests.notifications.api import get_unread_count, list_notifications
+from tests.requests.api import post_action, submit_vacation
+
+
+@pytest.fixture
+async def notification_ids(employee_client, approver_client):
+    """The ids of the approver's two unread notifications."""
+    await post_action(employee_client, await submit_vacation(employee_client), "withdraw")
+    return [notification["id"] for notification in await list_notifications(approver_client)]
+
+
+async def test_read_marks_listed_ids(approver_client, notification_ids):
+    await approver_client.post("/notifications/read", json={"ids": notification_ids[:1]})
+
+    notifications = await list_notifications(approver_client)
+
+    assert [notification["readAt"] is None for notification in notifications] == [False, True]
+
+
+@pytest.mark.usefixtures("notification_ids")
+@pytest.mark.parametrize(("ids", "expected_count"), [(None, 0), ([], 2)])
+async def test_only_null_marks_all(approver_client, ids, expected_count):
+    response = await approver_client.post("/notifications/read", json={"ids": ids})
+
+    assert response.json() == {"count": expected_count}
+
+
+async def test_read_ignores_ids_of_another_user(admin_client, approver_client, notification_ids):
+    await admin_client.post("/notifications/read", json={"ids": notification_ids})
+
+    assert await get_unread_count(approver_client) == 2

@@ -1,0 +1,43 @@
+import asyncio
+from datetime import timedelta
+
+from crewdesk.background import run_scheduler
+
+JOB_INTERVAL = timedelta(hours=1)
+
+
+async def test_immediate_shutdown_logs_nothing(resources, caplog):
+    async def run_empty_job(_resources):
+        pass
+
+    async with run_scheduler(resources, {run_empty_job: JOB_INTERVAL}):
+        pass
+
+    assert caplog.messages == []
+
+
+async def test_failed_job_runs_again(resources):
+    attempts = asyncio.Queue()
+
+    async def run_failing_job(_resources):
+        attempts.put_nowait("attempt")
+        raise RuntimeError("job failed")
+
+    async with run_scheduler(resources, {run_failing_job: timedelta(milliseconds=10)}):
+        results = await asyncio.wait_for(asyncio.gather(attempts.get(), attempts.get()), 10)
+
+    assert results == ["attempt", "attempt"]
+
+
+async def test_shutdown_releases_connection_of_blocked_job(resources, monkeypatch):
+    monkeypatch.setattr("crewdesk.background.SHUTDOWN_TIMEOUT_SECONDS", 0)
+    job_started = asyncio.Event()
+
+    async def run_blocked_job(_resources):
+        job_started.set()
+        await asyncio.Event().wait()
+
+    async with run_scheduler(resources, {run_blocked_job: JOB_INTERVAL}):
+        await asyncio.wait_for(job_started.wait(), 10)
+
+    assert resources.engine.pool.checkedout() == 0
