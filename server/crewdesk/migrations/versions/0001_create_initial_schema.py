@@ -522,6 +522,12 @@ def upgrade() -> None:
         ["user_id", "created_at", "id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_requests_user_id_type_end_date_start_date"),
+        "requests",
+        ["user_id", "type", "end_date", "start_date"],
+        unique=False,
+    )
     op.create_table(
         "site_assignments",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -540,6 +546,12 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_site_assignments_user_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_site_assignments")),
+    )
+    op.create_index(
+        "ix_site_assignments_site_code",
+        "site_assignments",
+        [sa.literal_column("lower(site_code)")],
+        unique=False,
     )
     op.create_index(
         op.f("ix_site_assignments_user_id_start_date"),
@@ -869,7 +881,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_timesheets_contractor_id_week_start"), table_name="timesheets")
     op.drop_table("timesheets")
     op.drop_index(op.f("ix_site_assignments_user_id_start_date"), table_name="site_assignments")
+    op.drop_index("ix_site_assignments_site_code", table_name="site_assignments")
     op.drop_table("site_assignments")
+    op.drop_index(op.f("ix_requests_user_id_type_end_date_start_date"), table_name="requests")
     op.drop_index(op.f("ix_requests_user_id_created_at_id"), table_name="requests")
     op.drop_index(
         "ix_requests_processing_queue",
