@@ -39,3 +39,15 @@ async def record_user_change(
     publish_change(
         session, ResourceName.USER, user.id, contractor_id=user.contractor_id, owner_id=user.id
     )
+
+
+def publish_team_change(session: AsyncSession, user: User) -> None:
+    """Call before `user` leaves their approver, whom changes to `user` then no longer reach."""
+    if user.approver_id:
+        publish_change(
+            session,
+            ResourceName.USER,
+            None,
+            contractor_id=user.contractor_id,
+            owner_id=user.approver_id,
+        )

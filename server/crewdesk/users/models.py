@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from crewdesk.contractors.models import Contractor
@@ -11,7 +11,7 @@ from crewdesk.core.clock import get_current_time
 from crewdesk.core.models import VersionedRecord
 
 DEFAULT_LANGUAGE = "en"
-SEARCH_COLUMN_NAMES = ("full_name", "email", "employee_number")
+SEARCH_COLUMN_NAMES = ("full_name", "employee_number", "search_text")
 
 
 class Role(StrEnum):
@@ -63,6 +63,10 @@ class User(VersionedRecord):
     language: Mapped[str] = mapped_column(default=DEFAULT_LANGUAGE)
     receives_notification_mail: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    search_text: Mapped[str] = mapped_column(
+        Computed("lower(full_name || ' ' || email || ' ' || employee_number)", persisted=True),
+        deferred=True,
+    )
 
     contractor: Mapped[Contractor] = relationship(lazy="raise_on_sql", innerjoin=True)
     approver: Mapped["User | None"] = relationship(remote_side="User.id", lazy="raise_on_sql")

@@ -4,9 +4,9 @@ from sqlalchemy import or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewdesk.audit.models import AuditEvent
-from crewdesk.auth.passwords import issue_temporary_password
+from crewdesk.audit.recorder import record_audit_entry
+from crewdesk.auth import password_workflow
 from crewdesk.auth.sessions import revoke_user_sessions
-from crewdesk.auth.throttling import clear_throttles
 from crewdesk.candidates.hiring import link_candidate, lock_unlinked_candidate
 from crewdesk.core.error_codes import ErrorCode
 from crewdesk.core.errors import ConflictError, ForbiddenError
@@ -16,7 +16,7 @@ from crewdesk.users.administrators import (
     check_not_last_administrator,
     lock_user_administration,
 )
-from crewdesk.users.changes import get_audited_values, record_user_change
+from crewdesk.users.changes import get_audited_values, publish_team_change, record_user_change
 from crewdesk.users.invitation import create_invited_user
 from crewdesk.users.models import MANAGER_ROLES, Role, User, UserStatus
 from crewdesk.users.reassignment import check_items_have_decider, reassign_submitted_items
@@ -83,6 +83,7 @@ async def update_user(
         await check_not_last_administrator(session, user, field="role")
     if is_approver_changed:
         await get_eligible_approver(session, user, body.approver_id)
+        publish_team_change(session, user)
 
     apply_user_fields(user, body)
     if not session.is_modified(user):
@@ -124,13 +125,9 @@ async def reactivate_user(session: AsyncSession, user: User, *, actor: User, ver
 
 async def reset_password(session: AsyncSession, user: User, *, actor: User, version: int) -> str:
     """Sign `user` out everywhere and return their new temporary password."""
-    # A reset of the own account would bypass the current-password check of Change Password.
+    # Resetting the actor's password would bypass the current-password check of Change Password.
     if user.id == actor.id:
         raise ForbiddenError(f"actor_id={actor.id} may not reset their own password")
     await begin_user_action(session, user, UserAction.RESET_PASSWORD, actor, version)
-    before = await get_audited_values(session, user)
-    temporary_password = await issue_temporary_password(user)
-    await revoke_user_sessions(session, user)
-    await clear_throttles(session, user.email)
-    await record_user_change(session, user, AuditEvent.PASSWORD_RESET, actor=actor, before=before)
-    return temporary_password
+    record_audit_entry(session, actor, AuditEvent.PASSWORD_RESET, user.full_name)
+    return await password_workflow.reset_password(session, user)

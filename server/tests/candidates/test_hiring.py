@@ -3,6 +3,7 @@ import asyncio
 import pytest
 
 from crewdesk.candidates.models import Candidate
+from tests.auth.api import build_authorization_header, log_in, set_password
 from tests.candidates.api import delete_candidate, reload_candidate, update_candidate
 from tests.documents.api import PDF_CONTENT, create_document
 from tests.users.api import invite_user
@@ -12,14 +13,6 @@ from tests.users.api import invite_user
 async def hired_candidate(admin_client, candidate, cv_id):
     await invite_user(admin_client, candidateId=candidate["id"])
     return await reload_candidate(admin_client, candidate)
-
-
-async def accept_invitation(client, invitation):
-    """Sign in with the temporary password, set a password and return the access token."""
-    email, password = invitation["user"]["email"], invitation["temporaryPassword"]
-    challenge = await client.post("/auth/login", json={"email": email, "password": password})
-    body = {"challengeToken": challenge.json()["challengeToken"], "password": "a new password"}
-    return (await client.post("/auth/set-password", json=body)).json()["accessToken"]
 
 
 async def test_invite_links_candidate_and_sets_hired_stage(admin_client, candidate):
@@ -35,7 +28,10 @@ async def test_hired_user_finds_cv_in_own_documents(
     admin_client, anonymous_client, candidate, cv_id
 ):
     invitation = (await invite_user(admin_client, candidateId=candidate["id"])).json()
-    headers = {"Authorization": f"Bearer {await accept_invitation(anonymous_client, invitation)}"}
+    challenge = await log_in(
+        anonymous_client, invitation["temporaryPassword"], "faisal@example.com"
+    )
+    headers = build_authorization_header(await set_password(anonymous_client, challenge))
 
     response = await anonymous_client.get("/documents", headers=headers)
 

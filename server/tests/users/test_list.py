@@ -29,6 +29,8 @@ async def create_users(factory, contractor, admin, employee, other_contractor_ad
         ({"search": "welder@"}, ["Anil Thapa"]),
         ({"search": "1107"}, ["Anil Thapa"]),
         ({"search": "%"}, []),
+        ({"search": "_"}, []),
+        ({"search": "\\a"}, []),
         ({"role": "approver"}, ["Omar Said", "Yusuf Nasser"]),
         ({"status": "invited"}, ["Anil Thapa"]),
         ({"role": "approver", "status": "disabled"}, ["Yusuf Nasser"]),
@@ -39,6 +41,15 @@ async def test_list_filters_users_in_name_order(admin_client, params, expected_n
     response = await admin_client.get("/users", params=params)
 
     assert list_full_names(response) == expected_names
+
+
+@pytest.mark.parametrize("full_name", ["عمران خان", "Émile Roux", "İlhan Kaya"])
+async def test_search_finds_non_ascii_name(admin_client, factory, contractor, full_name):
+    await factory.create_user(contractor, full_name=full_name)
+
+    response = await admin_client.get("/users", params={"search": full_name})
+
+    assert list_full_names(response) == [full_name]
 
 
 async def test_list_filters_by_approver(admin_client, approver):

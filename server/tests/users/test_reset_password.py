@@ -2,13 +2,13 @@ import pytest
 
 from crewdesk.auth.models import Throttle, ThrottleScope
 from crewdesk.users.models import UserStatus
+from tests.auth.api import log_in
 from tests.users.api import post_user_action
 
 
 async def sign_in_after_reset(client, reset_response):
     result = reset_response.raise_for_status().json()
-    credentials = {"email": result["user"]["email"], "password": result["temporaryPassword"]}
-    return await client.post("/auth/login", json=credentials)
+    return await log_in(client, result["temporaryPassword"], result["user"]["email"])
 
 
 async def test_reset_password_leads_to_set_password(admin_client, anonymous_client, employee):
