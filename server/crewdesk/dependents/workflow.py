@@ -13,6 +13,7 @@ from crewdesk.dependents.models import Dependent
 from crewdesk.dependents.schemas import DependentBody, DependentUpdateBody
 from crewdesk.dependents.service import list_allowed_actions
 from crewdesk.documents.models import Document
+from crewdesk.documents.renewals import reset_predecessor_flags
 from crewdesk.documents.service import publish_document_change
 from crewdesk.events.publisher import ResourceName, publish_change
 from crewdesk.requests.models import OPEN_STATUSES, RequestType, ServiceRequest
@@ -46,6 +47,7 @@ async def claim_document(session: AsyncSession, owner: User, document_id: UUID) 
     )
     if document is None:
         raise NotFoundError("document", document_id)
+    await reset_predecessor_flags(session, document)
     return document
 
 

@@ -3,14 +3,14 @@
 from datetime import date, timedelta
 from typing import Any
 
-from sqlalchemy import ColumnElement, Label, Row, Select, and_, exists, func, or_, select
+from sqlalchemy import Label, Row, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from crewdesk.contractors.models import Contractor
 from crewdesk.core.pagination import Page, PageParams, fetch_page
 from crewdesk.dependents.models import Dependent
 from crewdesk.documents.models import Document, DocumentType
+from crewdesk.documents.renewals import build_current_filter
 from crewdesk.documents.schemas import DocumentSummary, ExpiringDocument
 from crewdesk.users.access import build_visibility_filter
 from crewdesk.users.models import User, UserStatus
@@ -28,20 +28,6 @@ def select_dependent_name() -> Label[str]:
     )
 
 
-def build_current_filter() -> ColumnElement[bool]:
-    """Match each user's newest own document of a type, and each dependent's ID document."""
-    newer_document = aliased(Document)
-    has_newer_own_document = exists().where(
-        newer_document.owner_id == Document.owner_id,
-        newer_document.doc_type == Document.doc_type,
-        newer_document.uploaded_at > Document.uploaded_at,
-        ~newer_document.is_for_dependent,
-        ~Document.is_for_dependent,
-    )
-    is_on_dependent = exists().where(Dependent.document_id == Document.id)
-    return and_(~has_newer_own_document, or_(~Document.is_for_dependent, is_on_dependent))
-
-
 def select_expiring_documents(contractor: Contractor) -> Select[Document, User, str]:
     """Select the current documents that have expired or have reached the first threshold."""
     last_expiry_date = contractor.today + timedelta(days=max(EXPIRY_THRESHOLD_DAYS))
@@ -51,6 +37,7 @@ def select_expiring_documents(contractor: Contractor) -> Select[Document, User, 
         .where(
             Document.contractor_id == contractor.id,
             Document.expiry_date <= last_expiry_date,
+            ~Document.is_superseded,
             User.status != UserStatus.DISABLED,
             build_current_filter(),
         )

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from crewdesk.candidates.models import Candidate
@@ -30,7 +30,7 @@ class Document(Record):
             "contractor_id",
             "expiry_date",
             "id",
-            postgresql_where=text("expiry_date IS NOT NULL"),
+            postgresql_where=text("expiry_date IS NOT NULL AND NOT is_superseded"),
         ),
     )
 
@@ -45,4 +45,7 @@ class Document(Record):
     expiry_date: Mapped[date | None]
     # Never reset, so a dependent's former ID document does not become the owner's own.
     is_for_dependent: Mapped[bool] = mapped_column(default=False)
+    # Keeps renewed documents out of ix_documents_expiry. A job sets it, so it lags behind
+    # build_current_filter, which is the rule.
+    is_superseded: Mapped[bool] = mapped_column(server_default=false())
     uploaded_at: Mapped[datetime] = mapped_column(default=get_current_time)

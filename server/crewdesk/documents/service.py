@@ -13,9 +13,10 @@ from crewdesk.core.errors import ConflictError, ForbiddenError, NotFoundError
 from crewdesk.core.pagination import Page, PageParams, fetch_page
 from crewdesk.decisions.models import Action
 from crewdesk.documents import storage
-from crewdesk.documents.expiry import build_current_filter, select_dependent_name
+from crewdesk.documents.expiry import select_dependent_name
 from crewdesk.documents.holders import build_attached_filter, find_holder_params
 from crewdesk.documents.models import Document, DocumentType
+from crewdesk.documents.renewals import build_current_filter, reset_predecessor_flags
 from crewdesk.documents.schemas import DocumentDetail, DocumentSummary
 from crewdesk.events.publisher import ResourceName, publish_change
 from crewdesk.users.access import build_visibility_filter
@@ -136,6 +137,7 @@ async def delete_documents(
         await session.scalars(delete(Document).where(document_filter).returning(Document))
     )
     for document in documents:
+        await reset_predecessor_flags(session, document)
         publish_document_change(session, document)
     storage_keys = [document.storage_key for document in documents]
     background_tasks.add_task(storage.delete_files, storage_directory, storage_keys)

@@ -5,14 +5,12 @@ This workflow commits its own transaction, because the outcome decides whether t
 
 import asyncio
 from pathlib import Path
-from uuid import UUID
 
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from crewdesk.candidates.models import Candidate
-from crewdesk.core.error_codes import ErrorCode
-from crewdesk.core.errors import ConflictError, NotFoundError
+from crewdesk.candidates.hiring import lock_unlinked_candidate
+from crewdesk.core.errors import NotFoundError
 from crewdesk.documents import service, storage, validation
 from crewdesk.documents.models import Document
 from crewdesk.documents.schemas import DocumentDetail, DocumentUploadForm
@@ -38,22 +36,6 @@ async def build_document(actor: User, form: DocumentUploadForm) -> Document:
     )
 
 
-async def lock_unhired_candidate(session: AsyncSession, actor: User, candidate_id: UUID) -> None:
-    """Block a concurrent hire or deletion, which must see all of the candidate's files."""
-    candidate = await session.scalar(
-        select(Candidate)
-        .where(Candidate.id == candidate_id, Candidate.contractor_id == actor.contractor_id)
-        .with_for_update(read=True)
-    )
-    if candidate is None or actor.role != Role.ADMIN:
-        raise NotFoundError("candidate", candidate_id)
-    if candidate.user_id:
-        raise ConflictError(
-            ErrorCode.CANDIDATE_ALREADY_HIRED,
-            f"candidate id={candidate_id} is linked to user id={candidate.user_id}",
-        )
-
-
 async def reconcile_pending_file(
     session: AsyncSession, storage_directory: Path, storage_key: str
 ) -> None:
@@ -67,6 +49,8 @@ async def reconcile_pending_file(
 async def create_document(
     session: AsyncSession, actor: User, form: DocumentUploadForm, storage_directory: Path
 ) -> DocumentDetail:
+    if form.candidate_id and actor.role != Role.ADMIN:
+        raise NotFoundError("candidate", form.candidate_id)
     # Ends the authentication's transaction, so that a slow disk holds no pooled connection.
     await session.commit()
     document = await build_document(actor, form)
@@ -74,7 +58,7 @@ async def create_document(
     document.storage_key = storage_key
     try:
         if form.candidate_id:
-            await lock_unhired_candidate(session, actor, form.candidate_id)
+            await lock_unlinked_candidate(session, actor, form.candidate_id)
         session.add(document)
         await session.flush()
         service.publish_document_change(session, document)

@@ -1,10 +1,13 @@
 from datetime import date
 
 import pytest
-from sqlalchemy import update
+from sqlalchemy import select, update
 from sqlalchemy.orm import joinedload
 
+from crewdesk.core.jobs import run_job
 from crewdesk.documents.expiry import count_expiring_documents, list_expired_travel_documents
+from crewdesk.documents.jobs import notify_expiring_documents
+from crewdesk.documents.models import Document
 from crewdesk.users.models import User, UserStatus
 from tests.dependents.api import create_dependent, delete_dependent, update_dependent
 from tests.documents.api import create_document
@@ -89,19 +92,35 @@ async def test_only_newer_document_of_same_type_and_person_clears_expiry(
     assert len(await list_expiring_ids(clients["admin"])) == expected_count
 
 
-async def test_deleting_the_newer_document_restores_expiry(employee_client, admin_client):
+async def test_job_flags_only_superseded_documents(employee_client, resources):
+    await create_document(employee_client, file_name="old.pdf")
+    await create_document(employee_client, file_name="new.pdf")
+
+    await run_job(resources, notify_expiring_documents)
+
+    async with resources.session_factory() as session:
+        file_names = await session.scalars(select(Document.file_name).where(Document.is_superseded))
+    assert list(file_names) == ["old.pdf"]
+
+
+async def test_deleting_the_newer_document_restores_expiry(
+    employee_client, admin_client, resources
+):
     older_id = await create_document(employee_client, expiryDate="2027-02-01")
     newer_id = await create_document(employee_client)
+    await run_job(resources, notify_expiring_documents)
 
     await employee_client.delete(f"/documents/{newer_id}")
 
     assert await list_expiring_ids(admin_client) == [older_id]
 
 
-async def test_dependent_document_does_not_clear_own(employee_client, admin_client):
+async def test_dependent_document_does_not_clear_own(employee_client, admin_client, resources):
     own_id = await create_document(employee_client, expiryDate="2027-02-01")
+    newer_id = await create_document(employee_client)
+    await run_job(resources, notify_expiring_documents)
 
-    await create_dependent(employee_client, documentId=await create_document(employee_client))
+    await create_dependent(employee_client, documentId=newer_id)
 
     assert await list_expiring_ids(admin_client) == [own_id]
 
