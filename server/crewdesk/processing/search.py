@@ -5,12 +5,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewdesk.core.limits import MAX_DATABASE_INTEGER
 from crewdesk.core.pagination import Page, PageParams, fetch_page
-from crewdesk.core.search import build_search_filter
 from crewdesk.requests.models import RequestType, ServiceRequest
 from crewdesk.requests.schemas import RequestSummary
 from crewdesk.requests.service import select_visible_requests
 from crewdesk.users.access import build_visibility_filter
 from crewdesk.users.models import User
+from crewdesk.users.service import build_user_search_filter
 
 TRIGRAM_LENGTH = 3
 MAX_LISTED_OWNER_COUNT = 200
@@ -34,7 +34,7 @@ async def build_owner_filter(
     session: AsyncSession, actor: User, search: str
 ) -> ColumnElement[bool]:
     """Match few owners by id, because PostgreSQL uses no index for an OR across two tables."""
-    user_filter = build_search_filter(search, User.full_name, User.employee_number)
+    user_filter = build_user_search_filter(search)
     statement = select(User.id).where(build_visibility_filter(actor), user_filter)
     owner_ids = (await session.scalars(statement.limit(MAX_LISTED_OWNER_COUNT + 1))).all()
     if len(owner_ids) > MAX_LISTED_OWNER_COUNT:

@@ -48,6 +48,7 @@ class ServiceRequest(DecidableItem):
     __table_args__ = (
         UniqueConstraint("contractor_id", "number"),
         Index(None, "user_id", "created_at", "id"),
+        Index(None, "user_id", "type", "end_date", "start_date"),
         Index(
             "ix_requests_inbox",
             "approver_id",

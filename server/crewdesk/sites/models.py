@@ -24,6 +24,7 @@ class SiteAssignment(Record):
     __tablename__ = "site_assignments"
     __table_args__ = (
         Index(None, "user_id", "start_date"),
+        Index("ix_site_assignments_site_code", text("lower(site_code)")),
         CheckConstraint("start_date <= end_date", name="date_order"),
         ExcludeConstraint(
             ("user_id", "="),
