@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import Row, Subquery, case, func, literal, null, select, union_all
+from sqlalchemy import CompoundSelect, Row, case, func, literal, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewdesk.approvals.schemas import ApprovalCounts, ApprovalItem, ApprovalKind, ApprovalType
@@ -10,22 +10,18 @@ from crewdesk.core.pagination import Page, PageParams, fetch_page
 from crewdesk.decisions.service import build_decider_filter
 from crewdesk.requests.models import RequestStatus, ServiceRequest
 from crewdesk.requests.payloads import parse_payload
-from crewdesk.timesheets.flags import build_flags_column
+from crewdesk.timesheets.flags import TIMESHEET_FLAGS
 from crewdesk.timesheets.models import Timesheet, TimesheetStatus
 from crewdesk.users.fields import UserReference
 from crewdesk.users.models import User
 
+# The parts that do not depend on the actor are built once, because the inbox is read so often.
 SUBMITTED_TIMESHEETS = select(
     Timesheet.id,
     Timesheet.user_id,
     Timesheet.version,
     Timesheet.submitted_at,
     literal(ApprovalType.TIMESHEET.value).label("type"),
-    null().label("number"),
-    null().cast(ServiceRequest.payload.type).label("payload"),
-    Timesheet.week_start,
-    Timesheet.total_hours,
-    Timesheet.entries,
 ).where(Timesheet.status == TimesheetStatus.SUBMITTED)
 
 SUBMITTED_REQUESTS = select(
@@ -34,19 +30,24 @@ SUBMITTED_REQUESTS = select(
     ServiceRequest.version,
     ServiceRequest.submitted_at,
     ServiceRequest.type,
-    ServiceRequest.number,
-    ServiceRequest.payload,
-    null().label("week_start"),
-    null().label("total_hours"),
-    null().label("entries"),
 ).where(ServiceRequest.status == RequestStatus.SUBMITTED)
 
+ITEM_DETAILS = select(
+    User.full_name,
+    User.employee_number,
+    ServiceRequest.number,
+    ServiceRequest.payload,
+    Timesheet.week_start,
+    Timesheet.total_hours,
+    case((Timesheet.id.is_not(None), TIMESHEET_FLAGS)).label("flags"),
+)
 
-def select_pending_items(actor: User) -> Subquery:
+
+def select_pending_items(actor: User) -> CompoundSelect[*tuple[Any, ...]]:
     return union_all(
         SUBMITTED_TIMESHEETS.where(build_decider_filter(actor, Timesheet)),
         SUBMITTED_REQUESTS.where(build_decider_filter(actor, ServiceRequest)),
-    ).subquery("items")
+    )
 
 
 def build_approval_item(row: Row[*tuple[Any, ...]]) -> ApprovalItem:
@@ -71,14 +72,14 @@ def build_approval_item(row: Row[*tuple[Any, ...]]) -> ApprovalItem:
 async def list_pending_items(
     session: AsyncSession, actor: User, page: PageParams, item_type: ApprovalType | None
 ) -> Page[ApprovalItem]:
-    items = select_pending_items(actor)
-    flags = build_flags_column(items.c.user_id, items.c.entries)
-    statement = select(
-        *(column for column in items.c if column is not items.c.entries),
-        User.full_name,
-        User.employee_number,
-        case((items.c.type == ApprovalType.TIMESHEET, flags)).label("flags"),
-    ).join_from(items, User, User.id == items.c.user_id)
+    # Sorted ahead of the joins, so PostgreSQL stops joining when the page is full.
+    items = select_pending_items(actor).order_by("submitted_at", "id").subquery()
+    statement = (
+        ITEM_DETAILS.add_columns(items)
+        .join_from(items, User, User.id == items.c.user_id)
+        .outerjoin(ServiceRequest, ServiceRequest.id == items.c.id)
+        .outerjoin(Timesheet, Timesheet.id == items.c.id)
+    )
     if item_type:
         statement = statement.where(items.c.type == item_type)
     return await fetch_page(
@@ -91,7 +92,7 @@ async def list_pending_items(
 
 
 async def count_pending_items(session: AsyncSession, actor: User) -> ApprovalCounts:
-    items = select_pending_items(actor)
+    items = select_pending_items(actor).subquery()
     statement = select(
         items.c.type,
         func.count().label("item_count"),

@@ -39,7 +39,7 @@ async def preview_absences_today(session: AsyncSession, actor: User) -> tuple[li
         select_absences(actor, today, today)
         .where(ServiceRequest.status.in_(GRANTED_STATUSES))
         .add_columns(func.count().over().label("total_count"))
-        .order_by(User.full_name, User.id)
+        .order_by(ServiceRequest.start_date.desc(), User.full_name)
         .limit(ABSENCE_PREVIEW_COUNT)
     )
     rows = result.all()

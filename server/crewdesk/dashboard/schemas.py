@@ -46,7 +46,7 @@ class PersonalDashboard(BadgeCounts):
 class ApproverDashboard(BadgeCounts):
     approval_counts: ApprovalCounts
     absent_today_count: int
-    absences_today: list[Absence] = Field(description="The first few, by the owner's name.")
+    absences_today: list[Absence] = Field(description="The five that started last.")
     last_week_start: date
     missing_timesheet_count: int = Field(description="For the week of lastWeekStart.")
 

@@ -4,35 +4,22 @@ The comparison is SQL, so the inbox reads the flags of a whole page in its one s
 """
 
 from collections.abc import Sequence
-from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    Date,
-    Numeric,
-    SQLColumnExpression,
-    and_,
-    case,
-    column,
-    func,
-    select,
-)
+from sqlalchemy import ColumnElement, Date, Numeric, and_, case, column, func, select
 from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from crewdesk.core.models import JsonObject
+from crewdesk.core.calendar import DAYS_PER_WEEK
 from crewdesk.requests.models import RequestType, ServiceRequest
 from crewdesk.timesheets.models import Timesheet
 from crewdesk.timesheets.request_filters import build_full_day_leave_filter, build_granted_filter
 from crewdesk.timesheets.schemas import TimesheetFlag
 
 
-def build_flags_column(
-    owner_id: SQLColumnExpression[UUID], entries: SQLColumnExpression[list[JsonObject]]
-) -> ColumnElement[Sequence[str]]:
-    """Build the array of TimesheetFlag values for a timesheet row of the enclosing query."""
+def build_flags_column() -> ColumnElement[Sequence[str]]:
+    """Build the array of TimesheetFlag values for the Timesheet of the enclosing query."""
     entry = (
-        func.jsonb_to_recordset(entries)
+        func.jsonb_to_recordset(Timesheet.entries)
         .table_valued(
             column("date", Date),
             column("regularHours", Numeric),
@@ -40,20 +27,26 @@ def build_flags_column(
         )
         .render_derived("entry", with_types=True)
     )
-    is_owned = ServiceRequest.user_id == owner_id
-    is_leave = and_(is_owned, build_full_day_leave_filter(entry.c.date))
-    is_overtime = and_(is_owned, build_granted_filter(RequestType.OVERTIME, entry.c.date))
+    is_in_owners_week = and_(
+        ServiceRequest.user_id == Timesheet.user_id,
+        ServiceRequest.end_date >= Timesheet.week_start,
+        ServiceRequest.start_date < Timesheet.week_start + DAYS_PER_WEEK,
+    )
+    is_leave = and_(is_in_owners_week, build_full_day_leave_filter(entry.c.date))
+    is_overtime = and_(is_in_owners_week, build_granted_filter(RequestType.OVERTIME, entry.c.date))
 
     worked_leave_dates = (
         select(entry.c.date)
         .join_from(entry, ServiceRequest, is_leave)
         .where(entry.c.regularHours + entry.c.overtimeReferenceHours > 0)
+        .correlate(Timesheet)
     )
     mismatched_overtime_dates = (
         select(entry.c.date)
         .outerjoin_from(entry, ServiceRequest, is_overtime)
         .group_by(entry.c.date, entry.c.overtimeReferenceHours)
         .having(entry.c.overtimeReferenceHours != func.coalesce(func.sum(ServiceRequest.hours), 0))
+        .correlate(Timesheet)
     )
     nullable_flags = [
         case((worked_leave_dates.exists(), TimesheetFlag.HOURS_ON_LEAVE.value)),
@@ -62,7 +55,7 @@ def build_flags_column(
     return func.array_remove(array(nullable_flags), None)
 
 
-TIMESHEET_FLAGS = build_flags_column(Timesheet.user_id, Timesheet.entries)
+TIMESHEET_FLAGS = build_flags_column()
 
 
 async def list_flags(session: AsyncSession, timesheet: Timesheet) -> list[TimesheetFlag]:
