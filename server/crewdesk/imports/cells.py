@@ -10,9 +10,10 @@ from crewdesk.core.error_codes import ErrorCode
 from crewdesk.imports.table import CellValue, InvalidCell
 from crewdesk.users.models import Role
 
-# Direction marks, zero-width spaces, soft hyphens, byte-order marks and the DOS end-of-file mark.
+# Direction marks, zero-width spaces, soft hyphens, byte-order marks, the DOS end-of-file mark,
+# and the lone surrogates that a workbook can encode as _xD800_.
 INVISIBLE_CHARACTER = re.compile(
-    r"[\x1a\xad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]"
+    r"[\x1a\xad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ud800-\udfff\ufeff]"
 )
 # ="00123" and '00123 are the two conventions that protect leading zeros in a CSV file.
 PROTECTED_TEXT = re.compile(r"""^(?:="([^"]*)"|'(\d+))$""")
@@ -20,7 +21,9 @@ SPREADSHEET_ERROR = re.compile(r"#(N/A|NAME\?|[A-Z/0]+!|#+)")
 SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
 
 NUMBER_SYMBOLS = str.maketrans({",": ".", "٫": ".", "−": "-"})
-DECIMAL_NUMBER = re.compile(r"[+-]?(\d+\.?|\d*\.\d+)")
+DECIMAL_NUMBER = re.compile(r"[+-]?(\d+\.?|\d*\.\d+)([Ee][+-]?\d{1,2})?")
+# Accounting formats write (2.5); Arabic Windows locales and ERP exports write 2.5-.
+NEGATIVE_NUMBER = re.compile(r"^(?:\((.+)\)|(.+)-)$")
 # The separator could be a decimal mark or a thousands separator.
 AMBIGUOUS_NUMBER = re.compile(r"[+−-]?(?!0)\d{1,3}[.,]\d{3}")
 
@@ -72,7 +75,7 @@ def parse_role(cell: CellValue) -> Role:
 def parse_number(cell: CellValue) -> Decimal:
     if isinstance(cell, Decimal):
         return cell
-    text = parse_text(cell)
+    text = NEGATIVE_NUMBER.sub(r"-\1\2", parse_text(cell))
     if AMBIGUOUS_NUMBER.fullmatch(text):
         raise PydanticCustomError(
             ErrorCode.AMBIGUOUS_NUMBER.value, "separator may mark decimals or thousands"

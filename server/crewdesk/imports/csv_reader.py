@@ -10,12 +10,16 @@ from crewdesk.imports.table import Table, build_missing_header_error, build_tabl
 
 # Without this restriction, charset-normalizer misreads short Western files.
 ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_16_be", "cp1252", "cp1256"]
+# The default sample of 2.5 KB misses the few Arabic names of a mostly English file.
+ENCODING_SAMPLE_BYTES = 1024 * 1024
 DELIMITERS = ",;\t|"
 
 
 def read_csv_table(content: bytes) -> Table:
     """Read `content` with the first delimiter that yields a header row."""
-    charset_match = from_bytes(content, cp_isolation=ENCODINGS).best()
+    charset_match = from_bytes(
+        content, steps=1, chunk_size=ENCODING_SAMPLE_BYTES, cp_isolation=ENCODINGS
+    ).best()
     if charset_match is None:
         raise BusinessRuleError(
             ErrorCode.UNREADABLE_FILE, f"file is neither .xlsx nor text in one of {ENCODINGS}"

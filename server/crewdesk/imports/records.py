@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import Annotated
 
 from pydantic import AfterValidator, BeforeValidator, Field, ValidationError
@@ -19,14 +20,24 @@ from crewdesk.imports.cells import (
     parse_role,
     parse_text,
 )
-from crewdesk.imports.columns import REQUIRED_COLUMNS, ImportColumn
+from crewdesk.imports.columns import REQUIRED_COLUMNS, ImportColumn, normalize_title
 from crewdesk.imports.file_reader import read_table
 from crewdesk.imports.schemas import CellError
 from crewdesk.imports.table import CellValue, Header
-from crewdesk.users.fields import EmailAddress, YearlyEntitlement, validate_entitlement_step
+from crewdesk.users.fields import (
+    EmailAddress,
+    YearlyEntitlement,
+    normalize_email,
+    validate_entitlement_step,
+)
 from crewdesk.users.models import Role
 
 MAX_OPENING_BALANCE = 366
+TOTAL_ROW_LABELS = {"total", "totals", "grandtotal", "المجموع", "الإجمالي"}
+
+# Address validation dominates the parsing time, and an approver's address recurs on many rows.
+normalize_approver_email = lru_cache(maxsize=1024)(normalize_email)
+ApproverEmail = Annotated[RequiredShortText, AfterValidator(normalize_approver_email)]
 
 OpeningBalance = Annotated[
     Quantity,
@@ -43,7 +54,7 @@ class ImportRecord(ApiModel):
     full_name: Annotated[RequiredShortText | None, BeforeValidator(parse_text)] = None
     role: Annotated[Role | None, BeforeValidator(parse_role)] = None
     employee_number: Annotated[RequiredShortText | None, BeforeValidator(parse_identifier)] = None
-    approver_email: Annotated[EmailAddress | None, BeforeValidator(parse_text)] = None
+    approver_email: Annotated[ApproverEmail | None, BeforeValidator(parse_text)] = None
     yearly_entitlement: Annotated[YearlyEntitlement | None, BeforeValidator(parse_number)] = None
     opening_balance: Annotated[OpeningBalance | None, BeforeValidator(parse_number)] = None
 
@@ -63,7 +74,7 @@ def parse_file(content: bytes) -> ParsedFile:
     records = []
     for row_number, raw_cells in enumerate(table.rows, start=table.header.row_number + 1):
         cells = extract_cells(table.header, raw_cells)
-        if not cells or is_repeated_header(table.header, raw_cells):
+        if not cells or is_repeated_header(table.header, raw_cells) or is_total_row(raw_cells):
             continue
         record, cell_errors = parse_record(row_number, cells)
         records.append(record)
@@ -95,6 +106,13 @@ def list_ignored_titles(header: Header) -> list[str]:
 
 def is_repeated_header(header: Header, raw_cells: list[CellValue]) -> bool:
     return raw_cells == header.titles[: len(raw_cells)]
+
+
+def is_total_row(raw_cells: list[CellValue]) -> bool:
+    texts = [cell for cell in raw_cells if isinstance(cell, str)]
+    if any("@" in text for text in texts):
+        return False
+    return any(normalize_title(text) in TOTAL_ROW_LABELS for text in texts)
 
 
 def extract_cells(header: Header, raw_cells: list[CellValue]) -> dict[ImportColumn, CellValue]:

@@ -80,7 +80,7 @@ def add_instructions_sheet(workbook: Workbook) -> None:
     sheet = create_sheet(
         workbook,
         "Instructions",
-        column_widths=[20, 80, 26],
+        column_widths=[20, 110, 26],
         header_row_number=HEADING_ROW_COUNT + 1,
     )
     append_heading(

@@ -23,8 +23,8 @@ from crewdesk.spreadsheets.writer import (
     serialize_workbook,
 )
 
-TEXT_COLUMN_WIDTHS = {"No.": 11, "Name": 28, "Hours": 10}
-DAY_COLUMN_WIDTH = 4.6
+TEXT_COLUMN_WIDTHS = {"No.": 11, "Name": 34, "Hours": 10}
+DAY_COLUMN_WIDTH = 5
 TOTAL_COLUMN_WIDTH = 9
 # One row of weekday names precedes the header.
 HEADER_ROW_NUMBER = HEADING_ROW_COUNT + 2

@@ -21,7 +21,7 @@ from crewdesk.spreadsheets.writer import (
 from crewdesk.timesheets.models import TimesheetStatus
 
 HEADER_ROW_NUMBER = HEADING_ROW_COUNT + 1
-EMPLOYEE_COLUMN_WIDTHS = {"Employee number": 20, "Full name": 36}
+EMPLOYEE_COLUMN_WIDTHS = {"Employee number": 20, "Full name": 44}
 VALUE_COLUMN_WIDTH = 22
 AMOUNT_TITLES = {
     "regular_hours": "Regular hours",

@@ -16,9 +16,9 @@ SIGNATURE_BORDER = Border(top=Side(style="thin"))
 HEADER_FILL = PatternFill("solid", fgColor="FFF3EA")
 SHADED_FILL = PatternFill("solid", fgColor="EDEBE8")
 
-TEXT_ALIGNMENT = Alignment(horizontal="left", vertical="center", wrap_text=True)
+# Long text shrinks, because not every program increases the row height for wrapped text.
+TEXT_ALIGNMENT = Alignment(horizontal="left", vertical="center", shrink_to_fit=True)
 NUMBER_ALIGNMENT = Alignment(horizontal="center", vertical="center", shrink_to_fit=True)
-CENTERED_TEXT_ALIGNMENT = Alignment(horizontal="center", vertical="center", wrap_text=True)
 
 
 class CellStyle(StrEnum):
@@ -52,9 +52,7 @@ def create_named_styles() -> list[NamedStyle]:
         text_style,
         create_table_style(CellStyle.TEXT_HEADER, BOLD_FONT, TEXT_ALIGNMENT, HEADER_FILL),
         create_table_style(CellStyle.NUMBER, REGULAR_FONT, NUMBER_ALIGNMENT),
-        create_table_style(
-            CellStyle.NUMBER_HEADER, BOLD_FONT, CENTERED_TEXT_ALIGNMENT, HEADER_FILL
-        ),
+        create_table_style(CellStyle.NUMBER_HEADER, BOLD_FONT, NUMBER_ALIGNMENT, HEADER_FILL),
         create_table_style(CellStyle.SHADED_NUMBER, REGULAR_FONT, NUMBER_ALIGNMENT, SHADED_FILL),
         create_table_style(CellStyle.TOTAL, BOLD_FONT, NUMBER_ALIGNMENT, HEADER_FILL),
     ]

@@ -34,13 +34,6 @@ def build_user_line(user, **cells):
     return build_line(**user_cells | cells)
 
 
-def build_numbered_lines(line_count):
-    return [
-        build_line(email=f"worker{index}@example.com", employee_number=f"W{index}")
-        for index in range(line_count)
-    ]
-
-
 def build_csv(*lines, header=HEADER):
     return "\n".join([header, *lines]).encode()
 

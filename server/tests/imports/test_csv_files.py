@@ -29,6 +29,8 @@ EQUIVALENT_FILES = {
     "title": f"Harbor Line; staff, January\n\n{HEADER}\n{LINE}",
     "empty rows": f"{HEADER}\n\n,,,,,,\n{LINE}\n , ,\n",
     "repeated header": f"{HEADER}\n{LINE}\n{HEADER}",
+    "total row": f"{HEADER}\n{LINE}\n,Total:,,,,30,12.5",
+    "exponent": f"{HEADER}\nanil@example.com,Anil Thapa,Approver,00123,,3.0E+01,1.25E+01",
     "letter case": f"{HEADER.upper()}\nANIL@Example.com,Anil Thapa,APPROVER,00123,,30,12.5",
     "spaces": f"{HEADER}\n anil@example.com\u200f,Anil\xa0 Thapa , Approver,00123 ,, 30,12.5",
     "protected zeros": f'{HEADER}\nanil@example.com,Anil Thapa,Approver,="00123",,30,12.5',
@@ -65,6 +67,13 @@ async def test_name_survives_the_encoding(admin_client, encoding, full_name):
     response = await preview_import(admin_client, content)
 
     assert response.json()["rows"][0]["fullName"] == full_name
+
+
+@pytest.mark.parametrize("text", ["-2.5", "−2.5", "(2.5)", "2.5-"])
+async def test_negative_number_is_read_in_any_notation(admin_client, text):
+    response = await preview_import(admin_client, build_csv(build_line(opening_balance=text)))
+
+    assert response.json()["rows"][0]["openingBalance"] == -2.5
 
 
 async def test_error_has_the_row_number_of_the_file(admin_client):

@@ -80,6 +80,13 @@ async def test_cell_of_another_type_is_an_error(admin_client, value):
     assert list_cell_errors(response) == [(2, "employeeNumber", "invalid_cell")]
 
 
+@pytest.mark.parametrize("full_name", ["Anil_x000D_\nThapa", "Anil Thapa_xD800_"])
+async def test_escaped_characters_are_removed_from_a_name(admin_client, full_name):
+    response = await preview_workbook(admin_client, create_workbook(full_name=full_name))
+
+    assert response.json()["rows"][0]["fullName"] == "Anil Thapa"
+
+
 async def test_error_has_the_row_number_of_the_sheet(admin_client):
     workbook = create_workbook(email="anil")
     workbook.active.move_range("A1:G2", rows=3, cols=2)
