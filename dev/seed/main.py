@@ -1,4 +1,4 @@
-"""Seeds the sample data by replaying three months of API calls against the real application."""
+"""Seeds the sample data by replaying three months of actions against the real application."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager

@@ -1,11 +1,25 @@
-"""Fills in each person's weeks so that they agree with the person's granted requests."""
+"""Fills in each person's weeks so that they agree with the person's granted requests.
+
+These steps are the majority, so they call the workflows directly and build no HTTP responses.
+"""
 
 from collections.abc import Iterator
 from functools import partial
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
 
 from crewdesk.core.calendar import DAYS_PER_WEEK
 from crewdesk.core.models import JsonObject
+from crewdesk.decisions.models import Action
 from crewdesk.requests.models import RequestType
+from crewdesk.timesheets.drafts import save_timesheet
+from crewdesk.timesheets.models import Timesheet
+from crewdesk.timesheets.schemas import TimesheetSaveBody
+from crewdesk.timesheets.workflow import decide_timesheet, submit_timesheet
+from crewdesk.users.models import User
 from dev.seed.client import SeedClient
 from dev.seed.data.people import PEOPLE
 from dev.seed.data.request_builders import Content, list_vacation_days
@@ -34,16 +48,14 @@ def build_week_steps(client: SeedClient, owner: str, start_day: int) -> list[Ste
     is_last_week = start_day == -DAYS_PER_WEEK
     if is_last_week and owner in MISSING_LAST_WEEK_USERNAMES:
         return []
-    # The response to the submission, which the approval reads.
-    record: JsonObject = {}
-    submission = partial(submit_week, client, owner, start_day, record)
+    submission = partial(submit_week, client, owner, start_day)
     if is_last_week and owner in PENDING_SUBMISSION_TIMES:
         return [Step(PENDING_SUBMISSION_TIMES[owner], submission)]
     end_day = start_day + DAYS_PER_WEEK - 1
     approval_time = (end_day, "07:55") if is_last_week else (end_day + 1, "09:20")
     return [
         Step((end_day, "07:30"), submission),
-        Step(approval_time, partial(approve_week, client, PEOPLE[owner].approver, record)),
+        Step(approval_time, partial(approve_week, client, owner, start_day)),
     ]
 
 
@@ -78,21 +90,45 @@ def build_entry(timeline: Timeline, owner: str, day: int) -> JsonObject:
     return entry | ENTRY_OVERRIDES.get((owner, day), {})
 
 
-async def save_week(client: SeedClient, owner: str, start_day: int) -> JsonObject:
+async def load_user(session: AsyncSession, client: SeedClient, username: str) -> User:
+    user_id = UUID(client.user_ids[username])
+    return await session.get_one(User, user_id, options=[joinedload(User.contractor)])
+
+
+def build_week_body(timeline: Timeline, owner: str, start_day: int) -> TimesheetSaveBody:
     days = range(start_day, start_day + DAYS_PER_WEEK)
-    body = {
-        "weekStart": client.timeline.format_day(start_day),
-        "entries": [build_entry(client.timeline, owner, day) for day in days],
-    }
-    return await client.call_api(owner, "PUT", "/timesheets", json=body)
+    entries = [build_entry(timeline, owner, day) for day in days]
+    return TimesheetSaveBody.model_validate(
+        {"weekStart": timeline.format_day(start_day), "entries": entries}
+    )
 
 
-async def submit_week(client: SeedClient, owner: str, start_day: int, record: JsonObject) -> None:
-    draft = await save_week(client, owner, start_day)
-    path = f"/timesheets/{draft['id']}/submit"
-    record.update(await client.post_json(owner, path, {"version": draft["version"]}))
+async def save_week(client: SeedClient, owner: str, start_day: int) -> None:
+    body = build_week_body(client.timeline, owner, start_day)
+    async with client.resources.session_factory.begin() as session:
+        await save_timesheet(session, await load_user(session, client, owner), body)
 
 
-async def approve_week(client: SeedClient, approver: str, record: JsonObject) -> None:
-    path = f"/timesheets/{record['id']}/approve"
-    await client.post_json(approver, path, {"version": record["version"]})
+async def submit_week(client: SeedClient, owner: str, start_day: int) -> None:
+    body = build_week_body(client.timeline, owner, start_day)
+    async with client.resources.session_factory.begin() as session:
+        actor = await load_user(session, client, owner)
+        timesheet = await save_timesheet(session, actor, body)
+        await submit_timesheet(session, timesheet, actor=actor, version=timesheet.version)
+
+
+async def approve_week(client: SeedClient, owner: str, start_day: int) -> None:
+    statement = (
+        select(Timesheet)
+        .options(joinedload(Timesheet.owner))
+        .where(
+            Timesheet.user_id == UUID(client.user_ids[owner]),
+            Timesheet.week_start == client.timeline.get_date(start_day),
+        )
+    )
+    async with client.resources.session_factory.begin() as session:
+        actor = await load_user(session, client, PEOPLE[owner].approver)
+        timesheet = (await session.scalars(statement)).one()
+        await decide_timesheet(
+            session, timesheet, Action.APPROVE, actor=actor, version=timesheet.version
+        )

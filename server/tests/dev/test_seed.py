@@ -1,6 +1,7 @@
 from sqlalchemy import select
 
 from crewdesk.core.models import Base
+from crewdesk.mail.models import OutboxMail
 from dev.seed.main import seed_database
 
 
@@ -20,7 +21,7 @@ async def test_seed_creates_sample_data_once(settings, resources, create_client,
 
     assert await read_all_rows(resources) == first_run_rows
     assert capsys.readouterr().out == ""
-    assert first_run_rows["outbox_mails"] == []
+    assert first_run_rows[OutboxMail.__tablename__] == []
     users = {user.email: user for user in first_run_rows["users"]}
     employee_client = await create_client(users["imran@example.com"])
     approver_client = await create_client(users["omar@example.com"])
