@@ -9,19 +9,26 @@ import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from fastapi import FastAPI
 
+from crewdesk.auth.jobs import delete_expired_auth_records
 from crewdesk.core.clock import get_current_time
 from crewdesk.core.jobs import Job, run_job
 from crewdesk.core.resources import Resources
+from crewdesk.documents.jobs import delete_abandoned_uploads, notify_expiring_documents
 from crewdesk.events.listener import run_event_hub
+from crewdesk.invitations.jobs import send_queued_invitations
 from crewdesk.mail.jobs import deliver_outbox_mails
 from crewdesk.notifications.jobs import enqueue_daily_digests, send_timesheet_reminders
 from crewdesk.vacation.jobs import grant_yearly_entitlements
 
 JOB_INTERVALS: dict[Job, timedelta] = {
+    send_queued_invitations: timedelta(seconds=5),
     deliver_outbox_mails: timedelta(seconds=10),
-    enqueue_daily_digests: timedelta(minutes=15),
     grant_yearly_entitlements: timedelta(minutes=5),
+    enqueue_daily_digests: timedelta(minutes=15),
     send_timesheet_reminders: timedelta(minutes=15),
+    notify_expiring_documents: timedelta(hours=1),
+    delete_abandoned_uploads: timedelta(hours=1),
+    delete_expired_auth_records: timedelta(hours=1),
 }
 
 SHUTDOWN_TIMEOUT_SECONDS = 5

@@ -1,9 +1,28 @@
 import asyncio
 from datetime import timedelta
+from importlib import import_module
+from inspect import getmembers, iscoroutinefunction, signature
+from pkgutil import walk_packages
 
-from crewdesk.background import run_scheduler
+import crewdesk
+from crewdesk.background import JOB_INTERVALS, run_scheduler
 
 JOB_INTERVAL = timedelta(hours=1)
+
+
+def find_declared_jobs():
+    """Return each coroutine function of a jobs.py whose only parameter is `resources`."""
+    return {
+        function
+        for module in walk_packages(crewdesk.__path__, "crewdesk.")
+        if module.name.endswith(".jobs")
+        for _, function in getmembers(import_module(module.name), iscoroutinefunction)
+        if list(signature(function).parameters) == ["resources"]
+    }
+
+
+def test_every_declared_job_is_scheduled():
+    assert set(JOB_INTERVALS) == find_declared_jobs()
 
 
 async def test_immediate_shutdown_logs_nothing(resources, caplog):

@@ -4,7 +4,8 @@ from decimal import Decimal
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from crewdesk.audit.models import AuditEntry, AuditEvent
+from crewdesk.audit.models import AuditEvent
+from crewdesk.audit.recorder import record_operator_audit_entry
 from crewdesk.auth.password_workflow import reset_password
 from crewdesk.auth.service import find_user_by_email
 from crewdesk.contractors.models import Contractor
@@ -56,11 +57,3 @@ async def reset_password_by_email(session: AsyncSession, *, email: str) -> tuple
     temporary_password = await reset_password(session, user)
     record_operator_audit_entry(session, AuditEvent.PASSWORD_RESET, user)
     return user, temporary_password
-
-
-def record_operator_audit_entry(session: AsyncSession, event: AuditEvent, user: User) -> None:
-    session.add(
-        AuditEntry(
-            contractor_id=user.contractor_id, event=event, subject_name=user.full_name, changes=[]
-        )
-    )

@@ -32,3 +32,12 @@ def record_audit_entry(
             changes=jsonable_encoder(changes),
         )
     )
+
+
+def record_operator_audit_entry(session: AsyncSession, event: AuditEvent, user: User) -> None:
+    """Record a change to `user` by an operator command, which has no actor."""
+    session.add(
+        AuditEntry(
+            contractor_id=user.contractor_id, event=event, subject_name=user.full_name, changes=[]
+        )
+    )

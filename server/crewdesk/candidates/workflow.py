@@ -14,6 +14,7 @@ from crewdesk.candidates.schemas import CandidateCreateBody, CandidateUpdateBody
 from crewdesk.candidates.service import publish_candidate_change
 from crewdesk.core.errors import NotFoundError
 from crewdesk.documents.models import Document
+from crewdesk.documents.renewals import reset_predecessor_flags
 from crewdesk.documents.service import (
     authorize_deletion,
     delete_documents,
@@ -51,9 +52,11 @@ async def attach_documents(
     for upload in uploads:
         # The file leaves the actor's documents, which is permitted exactly when deleting it is.
         await authorize_deletion(session, actor, upload.id)
+        await reset_predecessor_flags(session, upload)
         publish_document_change(session, upload)
         upload.owner_id = None
         upload.candidate_id = candidate.id
+        upload.is_superseded = False
 
 
 async def create_candidate(

@@ -9,6 +9,7 @@ from crewdesk.documents.expiry import count_expiring_documents, list_expired_tra
 from crewdesk.documents.jobs import notify_expiring_documents
 from crewdesk.documents.models import Document
 from crewdesk.users.models import User, UserStatus
+from tests.candidates.api import create_candidate
 from tests.dependents.api import create_dependent, delete_dependent, update_dependent
 from tests.documents.api import create_document
 
@@ -111,6 +112,16 @@ async def test_deleting_the_newer_document_restores_expiry(
     await run_job(resources, notify_expiring_documents)
 
     await employee_client.delete(f"/documents/{newer_id}")
+
+    assert await list_expiring_ids(admin_client) == [older_id]
+
+
+async def test_moving_the_newer_document_to_a_candidate_restores_expiry(admin_client, resources):
+    older_id = await create_document(admin_client, expiryDate="2027-02-01")
+    newer_id = await create_document(admin_client)
+    await run_job(resources, notify_expiring_documents)
+
+    await create_candidate(admin_client, documentIds=[newer_id])
 
     assert await list_expiring_ids(admin_client) == [older_id]
 
