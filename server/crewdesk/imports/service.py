@@ -4,8 +4,8 @@ from dataclasses import fields
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import case, cast, column, func, literal, select
-from sqlalchemy.dialects.postgresql import JSONB, insert
+from sqlalchemy import Text, any_, case, cast, column, func, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB, insert
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -33,7 +33,8 @@ async def get_employee_numbers_by_email(
 ) -> dict[str, str | None]:
     """Map each of `emails` that is in use to its employee number; None in another contractor."""
     visible_number = case((User.contractor_id == contractor_id, User.employee_number))
-    rows = await session.execute(select(User.email, visible_number).where(User.email.in_(emails)))
+    is_listed = User.email == any_(literal(emails, ARRAY(Text)))
+    rows = await session.execute(select(User.email, visible_number).where(is_listed))
     return dict(rows.all())
 
 

@@ -1,3 +1,5 @@
+from codecs import BOM_UTF8
+
 import pytest
 
 from tests.imports.api import (
@@ -71,7 +73,9 @@ async def test_name_survives_the_encoding(admin_client, encoding, full_name):
 
 @pytest.mark.parametrize("text", ["-2.5", "−2.5", "(2.5)", "2.5-"])
 async def test_negative_number_is_read_in_any_notation(admin_client, text):
-    response = await preview_import(admin_client, build_csv(build_line(opening_balance=text)))
+    content = BOM_UTF8 + build_csv(build_line(opening_balance=text))
+
+    response = await preview_import(admin_client, content)
 
     assert response.json()["rows"][0]["openingBalance"] == -2.5
 
@@ -170,3 +174,12 @@ async def test_unusable_file_is_refused(admin_client, content, expected_status, 
     response = await preview_import(admin_client, content)
 
     assert (response.status_code, response.json()["code"]) == (expected_status, expected_code)
+
+
+async def test_arabic_names_late_in_a_windows_file_are_decoded(admin_client):
+    full_names = ["Anil Thapa"] * 290 + ["محمد عبد الله"] * 10
+    lines = [f"{index}@example.com,{name},,{index},,30," for index, name in enumerate(full_names)]
+
+    response = await preview_import(admin_client, "\n".join([HEADER, *lines]).encode("cp1256"))
+
+    assert response.json()["rows"][-1]["fullName"] == "محمد عبد الله"
