@@ -1,0 +1,104 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText, Caption } from './AppText';
+import { IconButton } from './IconButton';
+import { ScrollIntoViewContext } from './ScrollBody';
+import { ToastHost } from './Toast';
+import { XIcon } from '../../theme/icons';
+import { colors, radii, spacing } from '../../theme/tokens';
+
+/**
+ * A bottom sheet that is open while it is mounted. `actions` stay above the keyboard.
+ * `hasList` gives it full height and leaves scrolling to the list inside it.
+ */
+export function Sheet({
+  title,
+  message,
+  actions,
+  hasList,
+  closesOnBackdrop = true,
+  onClose,
+  children,
+}) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.overlay}
+      >
+        <Pressable
+          aria-hidden
+          focusable={false}
+          onPress={closesOnBackdrop ? onClose : Keyboard.dismiss}
+          style={{ flexGrow: hasList ? 0 : 1, height: insets.top + spacing.xl }}
+        />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, hasList && styles.tall, { paddingBottom: insets.bottom }]}
+        >
+          <View style={styles.header}>
+            <View style={styles.headerText}>
+              <AppText variant="title" role="heading">
+                {title}
+              </AppText>
+              {message ? <Caption>{message}</Caption> : null}
+            </View>
+            <IconButton
+              icon={XIcon}
+              label={t('common.close')}
+              color={colors.textMuted}
+              onPress={onClose}
+            />
+          </View>
+          {hasList ? (
+            <View style={styles.tall}>{children}</View>
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroll}
+              contentContainerStyle={styles.body}
+            >
+              <ScrollIntoViewContext value={null}>{children}</ScrollIntoViewContext>
+            </ScrollView>
+          )}
+          {actions && <View style={styles.actions}>{actions}</View>}
+        </View>
+      </KeyboardAvoidingView>
+      <ToastHost />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { flex: 1, backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    borderTopStartRadius: radii.sheet,
+    borderTopEndRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  tall: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    paddingTop: spacing.ms,
+    paddingStart: spacing.md,
+    paddingEnd: spacing.sm,
+  },
+  headerText: { flex: 1, gap: spacing.xs, paddingTop: spacing.sm },
+  scroll: { flexGrow: 0 },
+  body: { gap: spacing.md, paddingHorizontal: spacing.md, paddingVertical: spacing.ms },
+  actions: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.xs },
+});
