@@ -1,0 +1,65 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FileIcon } from './DocumentRow';
+import { useUploadDocumentMutation } from '../../hooks/documents';
+import { isolateText } from '../../i18n';
+import { describeError } from '../../i18n/errorMessages';
+import { XIcon } from '../../theme/icons';
+import { colors } from '../../theme/tokens';
+import { IconButton } from '../common/IconButton';
+import { ListRow } from '../common/ListRow';
+import { ProgressBar } from '../common/ProgressBar';
+import { TextButton } from '../common/TextButton';
+import { InlineError } from '../forms/FieldFrame';
+
+/** Uploads one file while it is mounted, with its progress, Retry and a button that cancels. */
+export function UploadRow({ upload: { file, fields }, onUploaded, onRemove }) {
+  const { t } = useTranslation();
+  const uploadDocument = useUploadDocumentMutation();
+  const [attemptCount, setAttemptCount] = useState(1);
+  const [ratio, setRatio] = useState(0);
+  const [error, setError] = useState(null);
+
+  const finishUpload = useEffectEvent((document) => onUploaded(document));
+  const sendFile = useEffectEvent((signal) =>
+    uploadDocument({ file, fields, signal, onProgress: setRatio }),
+  );
+  useEffect(() => {
+    const controller = new AbortController();
+    sendFile(controller.signal).then((document) => finishUpload(document), setError);
+    return () => controller.abort();
+  }, [attemptCount]);
+
+  function retryUpload() {
+    setError(null);
+    setRatio(0);
+    setAttemptCount(attemptCount + 1);
+  }
+
+  return (
+    <ListRow
+      leading={<FileIcon mimeType={file.mimeType} />}
+      title={isolateText(file.name)}
+      trailing={
+        error?.isTransient && (
+          <TextButton label={t('common.retry')} requiresConnection onPress={retryUpload} />
+        )
+      }
+      action={
+        <IconButton
+          icon={XIcon}
+          label={t('documents.cancelUpload', { name: file.name })}
+          color={colors.textMuted}
+          onPress={onRemove}
+        />
+      }
+    >
+      {error ? (
+        <InlineError message={describeError(error)} />
+      ) : (
+        <ProgressBar ratio={ratio} label={t('documents.uploading')} />
+      )}
+    </ListRow>
+  );
+}

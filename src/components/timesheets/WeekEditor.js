@@ -1,0 +1,127 @@
+import { useState } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EditableDay } from './EditableDay';
+import { WeekTotal } from './WeekTotal';
+import { useToday } from '../../hooks/account';
+import { useQueuedDraft } from '../../hooks/drafts';
+import { useTimesheetActionMutation } from '../../hooks/timesheets';
+import { useDraftActions } from '../../hooks/useDraftActions';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useScreenForm } from '../../hooks/useScreenForm';
+import { getDraft } from '../../store/draftStore';
+import { showSuccessToast } from '../../store/toastStore';
+import { CopyIcon } from '../../theme/icons';
+import { spacing } from '../../theme/tokens';
+import { addDays, DAYS_PER_WEEK } from '../../utils/calendar';
+import { formatCalendarDate } from '../../utils/dateFormat';
+import {
+  buildWeekContent,
+  buildWeekFormValues,
+  copyPreviousEntries,
+  listWeekDraftFields,
+  weekSchema,
+} from '../../utils/weekForm';
+import { Button } from '../common/Button';
+import { RowGroup } from '../common/Card';
+import { ReviewComment } from '../decisions/ReviewComment';
+import { DraftFailureNotice } from '../drafts/DraftFailureNotice';
+import { FormLayout } from '../forms/FormLayout';
+
+function LiveWeekTotal() {
+  const entries = useWatch({ name: 'entries' });
+  return <WeekTotal {...buildWeekContent({ entries })} />;
+}
+
+function CopyLastWeekButton({ week }) {
+  const { t } = useTranslation();
+  const { getValues, setValue, clearErrors } = useFormContext();
+  const previousDraft = useQueuedDraft(addDays(week.weekStart, -DAYS_PER_WEEK));
+  const previousEntries = previousDraft?.content.entries ?? week.previousEntries;
+  if (previousEntries.length === 0) return null;
+
+  function copyLastWeek() {
+    setValue(
+      'entries',
+      copyPreviousEntries(getValues('entries'), { days: week.days, previousEntries }),
+      { shouldDirty: true },
+    );
+    clearErrors();
+  }
+
+  return (
+    <Button
+      label={t('timesheets.copyLastWeek')}
+      variant="secondary"
+      icon={CopyIcon}
+      isCompact
+      onPress={copyLastWeek}
+    />
+  );
+}
+
+/** @param {{ week: import('../../services/api/schema').WeekDetail }} props */
+export function WeekEditor({ week }) {
+  const { weekStart, submittableFrom, timesheet, days } = week;
+  const { t } = useTranslation();
+  const postTimesheetAction = useTimesheetActionMutation();
+  const [defaultValues] = useState(() => buildWeekFormValues(week, getDraft(weekStart)));
+  const form = useScreenForm(weekSchema, defaultValues);
+  const guard = useLeaveGuard(form);
+  const isTooEarly = useToday() < submittableFrom;
+
+  const { saveButton, submitButton } = useDraftActions({
+    form,
+    guard,
+    buildDraft: (values) => ({
+      kind: 'timesheet',
+      id: weekStart,
+      content: buildWeekContent(values),
+    }),
+    listDraftFields: listWeekDraftFields,
+    submitRecord: async ({ id, version, allowedActions }) => {
+      if (allowedActions.includes('submit'))
+        await postTimesheetAction({ id, version, action: 'submit' });
+      showSuccessToast(t('timesheets.submitted'));
+      guard.leaveScreen();
+    },
+  });
+
+  return (
+    <FormLayout
+      form={form}
+      guard={guard}
+      hint={isTooEarly && t('timesheets.submitFrom', { date: formatCalendarDate(submittableFrom) })}
+      saveButton={{ ...saveButton, label: t('common.save') }}
+      submitButton={{
+        ...submitButton,
+        label: t(timesheet?.status === 'returned' ? 'actions.resubmit' : 'actions.submit'),
+        disabled: isTooEarly,
+      }}
+    >
+      <DraftFailureNotice draftId={weekStart} onDiscard={guard.leaveScreen} />
+      <ReviewComment history={timesheet?.history} />
+      <View style={styles.heading}>
+        <LiveWeekTotal />
+        <CopyLastWeekButton week={week} />
+      </View>
+      <RowGroup>
+        {days.map((day, index) => (
+          <EditableDay key={day.date} day={day} index={index} />
+        ))}
+      </RowGroup>
+    </FormLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+});
