@@ -2,6 +2,10 @@ from pathlib import Path
 
 from crewdesk.core.settings import Settings
 
+DEV_PASSWORD = "crewdesk-demo"
+# For tests; the production cost takes a quarter of a second for each hash.
+MIN_BCRYPT_ROUNDS = 4
+
 
 def build_dev_settings(database_url: str, storage_directory: Path) -> Settings:
     return Settings(

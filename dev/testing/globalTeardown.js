@@ -1,0 +1,3 @@
+module.exports = async function stopWorkerServers() {
+  await Promise.all(globalThis.standInServers.map((server) => server.stop()));
+};
