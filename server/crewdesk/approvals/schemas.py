@@ -7,7 +7,7 @@ from pydantic import Field
 from crewdesk.core.limits import MAX_BULK_ITEM_COUNT
 from crewdesk.core.schemas import ApiModel, JsonDecimal
 from crewdesk.decisions.schemas import BulkItem
-from crewdesk.requests.payloads import RequestPayload
+from crewdesk.requests.payloads import ParsedPayload
 from crewdesk.timesheets.schemas import TimesheetFlag
 from crewdesk.users.fields import UserReference
 
@@ -37,7 +37,7 @@ class ApprovalItem(ApiModel):
     owner: UserReference
     submitted_at: datetime
     number: int | None = Field(description="Null for a timesheet.")
-    payload: RequestPayload | None = Field(description="Null for a timesheet.")
+    payload: ParsedPayload | None = Field(description="Null for a timesheet.")
     week_start: date | None = Field(description="Null for a request.")
     total_hours: JsonDecimal | None = Field(description="Null for a request.")
     flags: list[TimesheetFlag] = Field(description="Empty for a request.")

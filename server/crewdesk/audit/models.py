@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from crewdesk.core.clock import get_current_time
 from crewdesk.core.models import JsonObject, Record
+from crewdesk.core.search import build_search_column, build_search_index
 from crewdesk.users.models import User
 
 
@@ -35,12 +36,7 @@ class AuditEntry(Record):
     __tablename__ = "audit_entries"
     __table_args__ = (
         Index(None, "contractor_id", "at", "id"),
-        Index(
-            "ix_audit_entries_search",
-            "subject_name",
-            postgresql_using="gin",
-            postgresql_ops={"subject_name": "gin_trgm_ops"},
-        ),
+        build_search_index(),
     )
 
     contractor_id: Mapped[UUID] = mapped_column(ForeignKey("contractors.id"))
@@ -52,5 +48,6 @@ class AuditEntry(Record):
     # [{field, before, after}], with camelCase field names and display values instead of ids.
     changes: Mapped[list[JsonObject]]
     at: Mapped[datetime] = mapped_column(default=get_current_time)
+    search_text: Mapped[str] = build_search_column("subject_name")
 
     actor: Mapped[User | None] = relationship(lazy="raise_on_sql")

@@ -2,7 +2,7 @@ from datetime import timedelta
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from crewdesk.auth.models import AuthSession
@@ -11,7 +11,7 @@ from crewdesk.auth.tokens import TokenAudience, decode_token
 from crewdesk.core.clock import get_current_time
 from crewdesk.core.error_codes import ErrorCode
 from crewdesk.core.errors import AuthenticationError, ForbiddenError
-from crewdesk.core.resources import AppResources, DatabaseSession
+from crewdesk.core.resources import DatabaseSession, get_resources
 from crewdesk.users.models import Role, User
 
 # Calls within this interval of the last recorded one skip the write to last_active_at.
@@ -23,10 +23,11 @@ BearerCredentials = Annotated[
 
 
 async def get_current_auth_session(
-    credentials: BearerCredentials, session: DatabaseSession, resources: AppResources
+    credentials: BearerCredentials, session: DatabaseSession, request: Request
 ) -> AuthSession:
     if credentials is None:
         raise AuthenticationError(ErrorCode.INVALID_TOKEN, "Authorization header is missing")
+    resources = await get_resources(request)
     claims = decode_token(resources.settings, TokenAudience.ACCESS, credentials.credentials)
     auth_session = await get_active_auth_session(session, UUID(claims["sid"]))
 
@@ -48,13 +49,15 @@ async def get_current_user(auth_session: CurrentAuthSession) -> User:
 CurrentUser = Annotated[User, Depends(get_current_user)]
 
 
-async def get_current_manager(actor: CurrentUser) -> User:
+async def get_current_manager(auth_session: CurrentAuthSession) -> User:
+    actor = auth_session.user
     if actor.role == Role.EMPLOYEE:
         raise ForbiddenError(f"route requires role approver or admin, got role={actor.role}")
     return actor
 
 
-async def get_current_admin(actor: CurrentUser) -> User:
+async def get_current_admin(auth_session: CurrentAuthSession) -> User:
+    actor = auth_session.user
     if actor.role != Role.ADMIN:
         raise ForbiddenError(f"route requires role admin, got role={actor.role}")
     return actor

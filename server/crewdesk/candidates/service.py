@@ -13,6 +13,7 @@ from crewdesk.candidates.schemas import (
     CandidateCounts,
     CandidateDetail,
 )
+from crewdesk.core.database import force_custom_plans
 from crewdesk.core.errors import NotFoundError
 from crewdesk.core.pagination import Page, PageParams, fetch_page
 from crewdesk.core.search import build_search_filter
@@ -75,9 +76,7 @@ async def get_candidate_detail(session: AsyncSession, candidate: Candidate) -> C
 def build_list_filter(actor: User, search: str) -> ColumnElement[bool]:
     return and_(
         Candidate.contractor_id == actor.contractor_id,
-        build_search_filter(
-            search, Candidate.full_name, Candidate.email, Candidate.phone, Candidate.notes
-        ),
+        build_search_filter(search, Candidate.search_text),
     )
 
 
@@ -89,6 +88,8 @@ async def list_candidates(
     search: str,
     stage: CandidateStage | None,
 ) -> Page[CandidateDetail]:
+    if search:
+        await force_custom_plans(session)
     statement = select(Candidate).where(build_list_filter(actor, search))
     if stage:
         statement = statement.where(Candidate.stage == stage)

@@ -2,6 +2,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewdesk.audit.models import AuditEvent
 from crewdesk.audit.recorder import record_audit_entry
+from crewdesk.contractors.locking import lock_calendar_for_update
 from crewdesk.contractors.models import Contractor
 from crewdesk.contractors.schemas import ContractorSettings, ContractorUpdateBody
 from crewdesk.contractors.service import is_week_start_locked
@@ -19,7 +20,7 @@ async def update_settings(session: AsyncSession, actor: User, body: ContractorUp
     if is_weekend_changed:
         await lock_work_calendar(session, actor)
     # Waits for a first timesheet that is being saved, which holds this row FOR SHARE.
-    await session.refresh(contractor, with_for_update=True)
+    await lock_calendar_for_update(session, contractor)
     contractor.check_version(body.version)
     await check_week_start_day(session, contractor, body.week_start_day)
 

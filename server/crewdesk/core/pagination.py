@@ -3,12 +3,13 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
+from functools import cached_property
 from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Depends, Query
 from pydantic import TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Row, Select, tuple_
+from sqlalchemy import ColumnElement, Integer, Row, Select, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
@@ -19,6 +20,9 @@ from crewdesk.core.schemas import ApiModel
 
 DEFAULT_PAGE_SIZE = 20
 MAX_CURSOR_LENGTH = 2000
+
+# Written into the SQL text, because a generic plan assumes that LIMIT $1 keeps a tenth of all rows.
+ROW_LIMIT = bindparam("row_limit", type_=Integer(), literal_execute=True)
 
 ItemT = TypeVar("ItemT")
 SortColumn = ColumnElement[Any] | QueryableAttribute[Any]
@@ -64,6 +68,43 @@ def decode_cursor(cursor: str, value_types: Sequence[type]) -> list[Any]:
         ) from error
 
 
+@dataclass(frozen=True)
+class KeysetQuery(Generic[ItemT]):
+    """Pages through `statement`. `sort_columns` must be non-null and unique together."""
+
+    statement: Select[*tuple[Any, ...]]
+    sort_columns: Sequence[SortColumn]
+    build_item: Callable[[Row[*tuple[Any, ...]]], ItemT]
+    descending: bool = False
+
+    @cached_property
+    def first_page_statement(self) -> Select[*tuple[Any, ...]]:
+        columns = self.sort_columns
+        ordering = [column.desc() if self.descending else column.asc() for column in columns]
+        return self.statement.add_columns(*columns).order_by(*ordering).limit(ROW_LIMIT)
+
+    def build_cursor_filter(self, cursor: str) -> ColumnElement[bool]:
+        value_types = [column.type.python_type for column in self.sort_columns]
+        last_key = tuple(decode_cursor(cursor, value_types))
+        sort_key = tuple_(*self.sort_columns)
+        return sort_key < last_key if self.descending else sort_key > last_key
+
+    async def fetch_page(
+        self, session: AsyncSession, page: PageParams, **parameters: object
+    ) -> Page[ItemT]:
+        statement = self.first_page_statement
+        if page.cursor:
+            statement = statement.where(self.build_cursor_filter(page.cursor))
+        result = await session.execute(statement, {**parameters, ROW_LIMIT.key: page.limit + 1})
+        rows = result.all()
+
+        page_rows = rows[: page.limit]
+        next_cursor = None
+        if len(rows) > page.limit:
+            next_cursor = encode_cursor(page_rows[-1][-len(self.sort_columns) :])
+        return Page(items=[self.build_item(row) for row in page_rows], next_cursor=next_cursor)
+
+
 async def fetch_page(
     session: AsyncSession,
     statement: Select[*tuple[Any, ...]],
@@ -73,20 +114,6 @@ async def fetch_page(
     build_item: Callable[[Row[*tuple[Any, ...]]], ItemT],
     descending: bool = False,
 ) -> Page[ItemT]:
-    """Fetch one page of `statement`. `sort_columns` must be non-null and unique together."""
-    if page.cursor:
-        value_types = [column.type.python_type for column in sort_columns]
-        last_key = tuple(decode_cursor(page.cursor, value_types))
-        sort_key = tuple_(*sort_columns)
-        statement = statement.where(sort_key < last_key if descending else sort_key > last_key)
-
-    ordering = [column.desc() if descending else column.asc() for column in sort_columns]
-    statement = statement.add_columns(*sort_columns).order_by(*ordering).limit(page.limit + 1)
-    rows = (await session.execute(statement)).all()
-
-    page_rows = rows[: page.limit]
-    has_next_page = len(rows) > page.limit
-    return Page(
-        items=[build_item(row) for row in page_rows],
-        next_cursor=encode_cursor(page_rows[-1][-len(sort_columns) :]) if has_next_page else None,
-    )
+    """Fetch one page of a statement that is built for a single call."""
+    query = KeysetQuery(statement, sort_columns, build_item, descending)
+    return await query.fetch_page(session, page)

@@ -34,7 +34,9 @@ async def get_resources(connection: HTTPConnection) -> Resources:
 AppResources = Annotated[Resources, Depends(get_resources)]
 
 
-async def open_transaction(resources: AppResources) -> AsyncIterator[AsyncSession]:
+async def open_transaction(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    # Not a sub-dependency: FastAPI traverses those again for each user of DatabaseSession.
+    resources = await get_resources(connection)
     async with resources.session_factory() as session:
         yield session
         await session.commit()

@@ -2,7 +2,7 @@ from collections.abc import Awaitable, Callable, Sequence
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import select, union_all
+from sqlalchemy import and_, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 from sqlalchemy.orm.exc import StaleDataError
@@ -11,7 +11,7 @@ from crewdesk.core.error_codes import ErrorCode
 from crewdesk.core.errors import ErrorResponse, ServiceError
 from crewdesk.decisions.models import DecidableItem
 from crewdesk.decisions.schemas import BulkItem, BulkItemResult, BulkResult
-from crewdesk.users.access import build_visibility_filter
+from crewdesk.users.access import build_visibility_filter, lock_users
 from crewdesk.users.models import User
 
 BulkItemT = TypeVar("BulkItemT", bound=BulkItem)
@@ -28,12 +28,7 @@ async def lock_item_owners(
     owner_ids = union_all(
         *(select(model.user_id).where(model.id.in_(item_ids)) for model in models)
     )
-    await session.execute(
-        select(User.id)
-        .where(User.id.in_(owner_ids), build_visibility_filter(actor))
-        .order_by(User.id)
-        .with_for_update(key_share=True)
-    )
+    await lock_users(session, and_(User.id.in_(owner_ids), build_visibility_filter(actor)))
 
 
 async def reload_actor(session: AsyncSession, actor_id: UUID) -> None:

@@ -1,32 +1,47 @@
 """Determines who decides a request or a timesheet."""
 
-from sqlalchemy import ColumnElement, and_, exists, or_, select
+from sqlalchemy import ColumnElement, Date, Uuid, and_, bindparam, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewdesk.core.error_codes import ErrorCode
 from crewdesk.core.errors import BusinessRuleError
 from crewdesk.decisions.models import DecidableItem
-from crewdesk.users.access import select_represented_approver_ids
+from crewdesk.users.access import build_represented_filter
+from crewdesk.users.administrators import build_active_admin_filter
 from crewdesk.users.models import Role, User, UserStatus
 
+# Named parameters let the inbox build its statement once for each role.
+ACTOR_ID = bindparam("actor_id", type_=Uuid())
+CONTRACTOR_ID = bindparam("actor_contractor_id", type_=Uuid())
+TODAY = bindparam("today", type_=Date())
 
-def build_decider_filter(actor: User, model: type[DecidableItem]) -> ColumnElement[bool]:
-    """Match the items of `model`, in any status, that are assigned to `actor` for a decision."""
-    is_assigned: ColumnElement[bool] = model.approver_id.in_(select_represented_approver_ids(actor))
-    if actor.role == Role.ADMIN:
-        is_for_admins = and_(
-            model.approver_id.is_(None), model.contractor_id == actor.contractor_id
-        )
+
+def build_decider_filter(role: Role, model: type[DecidableItem]) -> ColumnElement[bool]:
+    """Match the items of `model`, in any status, that are assigned to an actor for a decision.
+
+    Execute the statement with build_decider_parameters.
+    """
+    is_assigned = build_represented_filter(model.approver_id, ACTOR_ID, TODAY)
+    if role == Role.ADMIN:
+        is_for_admins = and_(model.approver_id.is_(None), model.contractor_id == CONTRACTOR_ID)
         is_assigned = or_(is_assigned, is_for_admins)
-    return and_(is_assigned, model.user_id != actor.id)
+    return and_(is_assigned, model.user_id != ACTOR_ID)
+
+
+def build_decider_parameters(actor: User) -> dict[str, object]:
+    return {
+        ACTOR_ID.key: actor.id,
+        CONTRACTOR_ID.key: actor.contractor_id,
+        TODAY.key: actor.contractor.today,
+    }
 
 
 async def is_decider(session: AsyncSession, actor: User, item: DecidableItem) -> bool:
     if actor.role == Role.EMPLOYEE:
         return False
     model = type(item)
-    statement = select(exists().where(model.id == item.id, build_decider_filter(actor, model)))
-    return bool(await session.scalar(statement))
+    statement = select(exists().where(model.id == item.id, build_decider_filter(actor.role, model)))
+    return bool(await session.scalar(statement, build_decider_parameters(actor)))
 
 
 async def find_active_approver(session: AsyncSession, owner: User) -> User | None:
@@ -42,10 +57,7 @@ async def assign_approver(
     if item.approver:
         return
     other_admin_exists = exists().where(
-        User.contractor_id == item.contractor_id,
-        User.role == Role.ADMIN,
-        User.status == UserStatus.ACTIVE,
-        User.id != item.user_id,
+        build_active_admin_filter(item.contractor_id), User.id != item.user_id
     )
     if not await session.scalar(select(other_admin_exists)):
         raise BusinessRuleError(

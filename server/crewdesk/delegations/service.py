@@ -76,7 +76,7 @@ async def list_candidates(
 ) -> Page[UserReference]:
     statement = select(User).where(
         build_candidate_filter(approver),
-        build_search_filter(search, User.full_name, User.employee_number),
+        build_search_filter(search, User.search_text),
     )
     return await fetch_page(
         session,

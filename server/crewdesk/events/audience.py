@@ -7,7 +7,6 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    BindParameter,
     ColumnElement,
     Uuid,
     any_,
@@ -19,11 +18,10 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
-from sqlalchemy.sql.visitors import replacement_traverse
 
 from crewdesk.contractors.models import Contractor
 from crewdesk.events.publisher import Change, ResourceName
-from crewdesk.users.access import build_visibility_filter
+from crewdesk.users.access import build_role_visibility_filter
 from crewdesk.users.administrators import build_active_admin_filter
 from crewdesk.users.models import Role, User
 
@@ -31,7 +29,6 @@ OWNER_ONLY_RESOURCES = {ResourceName.NOTIFICATION, ResourceName.SESSION}
 ADMIN_ONLY_RESOURCES = {ResourceName.CANDIDATE, ResourceName.INVITATION}
 CONTRACTOR_WIDE_RESOURCES = {ResourceName.CONTRACTOR, ResourceName.HOLIDAY, ResourceName.SITE}
 
-PLACEHOLDER_ACTOR_ID = UUID(int=0)
 
 Viewer = aliased(User, name="viewer")
 
@@ -87,22 +84,11 @@ def build_any_id(ids: Set[UUID]) -> ColumnElement[Any]:
 
 
 def build_viewer_filter(contractor: Contractor) -> ColumnElement[bool]:
-    """Match the pairs in which a Viewer of `contractor` can see the records of a User.
-
-    This is build_visibility_filter for each role, with the actor's id replaced by the Viewer's
-    id column, so that one statement applies the rule to every connected user.
-    """
-    filters_by_role = []
-    for role in Role:
-        actor = User(
-            id=PLACEHOLDER_ACTOR_ID, role=role, contractor_id=contractor.id, contractor=contractor
-        )
-        role_filter = replacement_traverse(build_visibility_filter(actor), {}, replace_actor_id)
-        filters_by_role.append((Viewer.role == role, role_filter))
-    return case(*filters_by_role, else_=False)
-
-
-def replace_actor_id(element: Any, **_: Any) -> Any:
-    is_actor_id = isinstance(element, BindParameter) and element.value == PLACEHOLDER_ACTOR_ID
+    """Match the pairs in which a Viewer of `contractor` can see the records of a User."""
     # Viewer.id would add its table to the FROM clause of the rule's subqueries.
-    return literal_column("viewer.id", Uuid) if is_actor_id else None
+    viewer_id = literal_column("viewer.id", Uuid())
+    filters_by_role = [
+        (Viewer.role == role, build_role_visibility_filter(role, viewer_id, contractor))
+        for role in Role
+    ]
+    return case(*filters_by_role, else_=False)

@@ -47,7 +47,8 @@ async def update_holiday(
         record_audit_entry(
             session, actor, AuditEvent.HOLIDAY_UPDATED, holiday.name, before=before, after=after
         )
-        await complete_holiday_change(session, actor, [previous_date, holiday.date])
+        changed_dates = [] if holiday.date == previous_date else [previous_date, holiday.date]
+        await complete_holiday_change(session, actor, changed_dates)
     return holiday
 
 
@@ -102,7 +103,8 @@ async def complete_holiday_change(
     session: AsyncSession, actor: User, changed_dates: Collection[date]
 ) -> None:
     await session.flush()
-    await recount_vacations(session, actor, min(changed_dates), max(changed_dates))
+    if changed_dates:
+        await recount_vacations(session, actor, min(changed_dates), max(changed_dates))
     publish_change(session, ResourceName.HOLIDAY, None, contractor_id=actor.contractor_id)
 
 

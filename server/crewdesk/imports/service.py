@@ -16,7 +16,6 @@ from crewdesk.users.models import User
 from crewdesk.users.validation import EMAIL_CONSTRAINT_NAME
 from crewdesk.vacation.models import LedgerEntry, LedgerKind
 
-OPENING_BALANCE_REASON = "Opening balance"
 USER_COLUMN_NAMES = tuple(field.name for field in fields(UserValues))
 USER_COLUMNS = User.__table__.columns[USER_COLUMN_NAMES]
 # A user can activate their account during an import, so an update must not write status.
@@ -74,7 +73,6 @@ async def insert_opening_balances(
             "year": year,
             "kind": LedgerKind.ADJUSTMENT,
             "days": opening_balance - row.after.yearly_entitlement,
-            "reason": OPENING_BALANCE_REASON,
             "actor_id": actor.id,
         }
         for row in created_rows

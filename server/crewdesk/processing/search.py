@@ -3,14 +3,15 @@
 from sqlalchemy import ColumnElement, false, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from crewdesk.core.database import force_custom_plans
 from crewdesk.core.limits import MAX_DATABASE_INTEGER
 from crewdesk.core.pagination import Page, PageParams, fetch_page
+from crewdesk.core.search import build_search_filter
 from crewdesk.requests.models import RequestType, ServiceRequest
 from crewdesk.requests.schemas import RequestSummary
 from crewdesk.requests.service import select_visible_requests
 from crewdesk.users.access import build_visibility_filter
 from crewdesk.users.models import User
-from crewdesk.users.service import build_user_search_filter
 
 TRIGRAM_LENGTH = 3
 MAX_LISTED_OWNER_COUNT = 200
@@ -34,7 +35,7 @@ async def build_owner_filter(
     session: AsyncSession, actor: User, search: str
 ) -> ColumnElement[bool]:
     """Match few owners by id, because PostgreSQL uses no index for an OR across two tables."""
-    user_filter = build_user_search_filter(search)
+    user_filter = build_search_filter(search, User.search_text)
     statement = select(User.id).where(build_visibility_filter(actor), user_filter)
     owner_ids = (await session.scalars(statement.limit(MAX_LISTED_OWNER_COUNT + 1))).all()
     if len(owner_ids) > MAX_LISTED_OWNER_COUNT:
@@ -58,6 +59,7 @@ async def list_matching_requests(
     if request_type:
         statement = statement.where(ServiceRequest.type == request_type)
     if search:
+        await force_custom_plans(session)
         owner_filter = await build_owner_filter(session, actor, search)
         statement = statement.where(
             or_(build_number_filter(search), build_reference_filter(search), owner_filter)

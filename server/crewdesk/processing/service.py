@@ -3,6 +3,7 @@
 from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from crewdesk.core.database import inline_constant
 from crewdesk.core.pagination import Page, PageParams, fetch_page
 from crewdesk.processing.schemas import ProcessingCounts
 from crewdesk.requests.models import RequestStatus, RequestType, ServiceRequest
@@ -15,7 +16,7 @@ from crewdesk.users.models import User
 def build_queue_filter(actor: User) -> ColumnElement[bool]:
     return and_(
         ServiceRequest.contractor_id == actor.contractor_id,
-        ServiceRequest.status == RequestStatus.APPROVED,
+        ServiceRequest.status == inline_constant(RequestStatus.APPROVED),
     )
 
 

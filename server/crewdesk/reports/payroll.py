@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import Date, Row, Select, Subquery, and_, case, func, literal, or_, select, text
+from sqlalchemy import Date, Row, Select, Subquery, and_, case, func, literal, or_, select
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -100,15 +100,9 @@ async def select_payroll(
     )
 
 
-async def disable_jit_compilation(session: AsyncSession) -> None:
-    """For 10,000 employees, PostgreSQL takes seconds to compile a query that runs in one."""
-    await session.execute(text("SET LOCAL jit = off"))
-
-
 async def list_payroll_rows(
     session: AsyncSession, contractor: Contractor, month: ReportMonth
 ) -> Sequence[PayrollRow]:
-    await disable_jit_compilation(session)
     statement = await select_payroll(session, contractor, month)
     return (await session.execute(statement.order_by(User.employee_number))).all()
 
@@ -116,7 +110,6 @@ async def list_payroll_rows(
 async def get_payroll_summary(
     session: AsyncSession, contractor: Contractor, month: ReportMonth
 ) -> PayrollSummary:
-    await disable_jit_compilation(session)
     payroll = (await select_payroll(session, contractor, month)).subquery()
     amounts = payroll.c[*HOUR_COLUMNS, *LEAVE_COLUMNS, *WEEK_COUNT_COLUMNS]
     statement = select(

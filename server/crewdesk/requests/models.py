@@ -52,8 +52,7 @@ class ServiceRequest(DecidableItem):
         Index(
             "ix_requests_inbox",
             "approver_id",
-            "submitted_at",
-            "id",
+            "contractor_id",
             postgresql_where=text("status = 'submitted'"),
         ),
         Index(
@@ -64,7 +63,22 @@ class ServiceRequest(DecidableItem):
             postgresql_where=text("status = 'approved'"),
         ),
         Index(None, "contractor_id", "submitted_at", "id"),
-        Index(None, "contractor_id", "type", "end_date"),
+        Index(None, "contractor_id", "type", "end_date", "start_date"),
+        Index(
+            "ix_requests_absences",
+            "contractor_id",
+            "start_date",
+            "id",
+            "end_date",
+            postgresql_where=text("type = 'vacation'"),
+        ),
+        Index(
+            "ix_requests_vacation_length",
+            "contractor_id",
+            text("(end_date - start_date)"),
+            postgresql_where=text("type = 'vacation'"),
+        ),
+        Index("ix_requests_site_code", text("lower(payload ->> 'siteCode')")),
         Index(
             None,
             "processed_ref",

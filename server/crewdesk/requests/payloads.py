@@ -4,7 +4,7 @@ from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, BeforeValidator, Field, ValidationError
+from pydantic import AfterValidator, BeforeValidator, Field, SkipValidation, ValidationError
 
 from crewdesk.core.models import JsonObject
 from crewdesk.core.schemas import ApiModel, CalendarDate, FreeText, Quantity, ShortText
@@ -72,6 +72,9 @@ class InsurancePayload(ApiModel):
 RequestPayload = (
     VacationPayload | OvertimePayload | TravelPayload | MobilizationPayload | InsurancePayload
 )
+
+ParsedPayload = SkipValidation[RequestPayload]
+"""A payload in a response. Validating the union would read it again as each of the five types."""
 
 PAYLOAD_MODELS: dict[RequestType, type[RequestPayload]] = {
     RequestType.VACATION: VacationPayload,

@@ -11,7 +11,12 @@ from crewdesk.decisions.schemas import HistoryEntry
 from crewdesk.dependents.models import Relation
 from crewdesk.documents.schemas import DocumentSummary
 from crewdesk.requests.models import RequestStatus, RequestType
-from crewdesk.requests.payloads import PAYLOAD_MODELS, RequestPayload, UnparsedPayload
+from crewdesk.requests.payloads import (
+    PAYLOAD_MODELS,
+    ParsedPayload,
+    RequestPayload,
+    UnparsedPayload,
+)
 from crewdesk.users.fields import UserReference
 
 MAX_ATTACHMENT_COUNT = 10
@@ -42,7 +47,7 @@ class RequestSummary(ApiModel):
     number: int | None
     type: RequestType
     status: RequestStatus
-    payload: RequestPayload
+    payload: ParsedPayload
     user_id: UUID
     owner: UserReference
     approver_id: UUID | None

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewdesk.audit.models import AuditEvent
 from crewdesk.audit.recorder import record_audit_entry
+from crewdesk.contractors.locking import lock_calendar_for_share
 from crewdesk.core.clock import get_current_time
 from crewdesk.decisions.models import Action
 from crewdesk.decisions.service import assign_approver
@@ -47,6 +48,8 @@ async def submit_request(
     version: int,
 ) -> None:
     """Take `action`, which is SUBMIT or RESUBMIT."""
+    if service_request.type == RequestType.VACATION:
+        await lock_calendar_for_share(session, actor.contractor)
     await begin_action(session, service_request, action, actor, version)
     # One flush at the end advances the version by exactly one.
     with session.no_autoflush:

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -22,7 +22,9 @@ async def list_sites(
 ) -> Page[SiteDetail]:
     statement = select(Site).where(
         Site.contractor_id == actor.contractor_id,
-        build_search_filter(search, Site.code, Site.name, Site.client),
+        build_search_filter(
+            search, func.lower(func.concat_ws(" ", Site.code, Site.name, Site.client))
+        ),
     )
     return await fetch_page(
         session,

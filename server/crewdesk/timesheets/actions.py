@@ -2,13 +2,13 @@
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from crewdesk.decisions.locking import lock_item_owner
 from crewdesk.decisions.models import Action
 from crewdesk.decisions.transitions import authorize_transition
 from crewdesk.events.publisher import ResourceName, publish_change
 from crewdesk.notifications.item_actions import enqueue_action_notifications
 from crewdesk.timesheets.models import Timesheet, TimesheetAction, TimesheetStatus
 from crewdesk.timesheets.transitions import get_transitions
-from crewdesk.users.access import lock_user
 from crewdesk.users.models import User
 
 
@@ -35,7 +35,7 @@ async def begin_action(
         status=timesheet.status,
         transitions=get_transitions(timesheet, actor),
     )
-    await lock_user(session, timesheet.owner)
+    await lock_item_owner(session, timesheet)
     return target_status
 
 

@@ -5,6 +5,7 @@ from decimal import Decimal
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from crewdesk.contractors.locking import lock_calendar_for_share
 from crewdesk.core.calendar import get_week_end, list_dates
 from crewdesk.core.error_codes import ErrorCode
 from crewdesk.core.errors import ConflictError
@@ -31,8 +32,8 @@ async def save_timesheet(session: AsyncSession, actor: User, body: TimesheetSave
 async def create_timesheet(
     session: AsyncSession, actor: User, body: TimesheetSaveBody
 ) -> Timesheet:
-    # FOR SHARE: week_start_day cannot change until this timesheet is committed and locks it.
-    await session.refresh(actor.contractor, with_for_update={"read": True})
+    # week_start_day cannot change until this timesheet is committed and locks it.
+    await lock_calendar_for_share(session, actor.contractor)
     validate_week_start(actor.contractor, body.week_start)
     created_id = await session.scalar(
         insert(Timesheet)

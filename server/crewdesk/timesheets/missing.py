@@ -9,9 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from crewdesk.contractors.models import Contractor
 from crewdesk.contractors.working_days import get_holiday_dates
 from crewdesk.core.calendar import get_week_end, list_working_dates
+from crewdesk.requests.filters import build_full_day_leave_filter
 from crewdesk.requests.models import ServiceRequest
 from crewdesk.timesheets.models import Timesheet, TimesheetStatus
-from crewdesk.timesheets.request_filters import build_full_day_leave_filter
 from crewdesk.users.models import User, UserStatus
 
 
@@ -31,7 +31,10 @@ async def build_missing_week_filter(
     join_date = cast(func.timezone(contractor.time_zone, User.created_at), Date)
     leave = (
         select(ServiceRequest.id)
-        .where(ServiceRequest.user_id == User.id, build_full_day_leave_filter(working_date))
+        .where(
+            ServiceRequest.user_id == User.id,
+            build_full_day_leave_filter(working_date, working_date),
+        )
         .correlate_except(ServiceRequest)
     )
     due_dates = (

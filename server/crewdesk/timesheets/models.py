@@ -9,6 +9,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from crewdesk.core.models import JsonObject
 from crewdesk.decisions.models import DecidableItem, HistoryRecord
 
+SITE_CODES_SQL = "jsonb_path_query_array(entries, '$[*].\"siteCode\"')"
+
 
 class TimesheetStatus(StrEnum):
     DRAFT = auto()
@@ -22,11 +24,11 @@ class Timesheet(DecidableItem):
     __table_args__ = (
         UniqueConstraint("user_id", "week_start"),
         Index(None, "contractor_id", "week_start"),
+        Index("ix_timesheets_site_codes", text(SITE_CODES_SQL), postgresql_using="gin"),
         Index(
             "ix_timesheets_inbox",
             "approver_id",
-            "submitted_at",
-            "id",
+            "contractor_id",
             postgresql_where=text("status = 'submitted'"),
         ),
     )

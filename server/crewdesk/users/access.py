@@ -1,36 +1,59 @@
 """The visibility rule, and the row lock for checks that span one user's records."""
 
+from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, literal, or_, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    any_,
+    func,
+    literal,
+    or_,
+    select,
+    union_all,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from crewdesk.contractors.models import Contractor
 from crewdesk.core.errors import NotFoundError
 from crewdesk.delegations.models import Delegation
 from crewdesk.users.models import Role, User
 
 
-def select_represented_approver_ids(actor: User) -> CompoundSelect[UUID]:
-    """Select the id of `actor` and of each approver who has delegated to `actor` for today."""
-    today = actor.contractor.today
-    return union_all(
-        select(literal(actor.id)),
+def build_represented_filter(
+    approver_id: SQLColumnExpression[UUID | None],
+    actor_id: ColumnElement[UUID],
+    today: date | ColumnElement[date],
+) -> ColumnElement[bool]:
+    """Match if `approver_id` is the actor or has delegated to the actor for `today`."""
+    approver_ids = union_all(
+        select(actor_id),
         select(Delegation.approver_id).where(
-            Delegation.delegate_id == actor.id,
+            Delegation.delegate_id == actor_id,
             Delegation.start_date <= today,
             Delegation.end_date >= today,
         ),
     )
+    # Inside an OR, PostgreSQL uses an index for ANY(array) but not for IN (subquery).
+    return approver_id == any_(func.array(approver_ids.scalar_subquery()))
+
+
+def build_role_visibility_filter(
+    role: Role, actor_id: ColumnElement[UUID], contractor: Contractor
+) -> ColumnElement[bool]:
+    """The visibility rule. `actor_id` is a column when one statement covers many actors."""
+    if role == Role.ADMIN:
+        return User.contractor_id == contractor.id
+    if role == Role.APPROVER:
+        is_assigned = build_represented_filter(User.approver_id, actor_id, contractor.today)
+        return or_(User.id == actor_id, is_assigned)
+    return User.id == actor_id
 
 
 def build_visibility_filter(actor: User) -> ColumnElement[bool]:
     """Match the users whose records `actor` can see."""
-    if actor.role == Role.ADMIN:
-        return User.contractor_id == actor.contractor_id
-    if actor.role == Role.APPROVER:
-        is_assigned = User.approver_id.in_(select_represented_approver_ids(actor))
-        return or_(User.id == actor.id, is_assigned)
-    return User.id == actor.id
+    return build_role_visibility_filter(actor.role, literal(actor.id), actor.contractor)
 
 
 async def get_visible_user(session: AsyncSession, actor: User, user_id: UUID | None) -> User:

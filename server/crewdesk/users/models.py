@@ -3,15 +3,15 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from crewdesk.contractors.models import Contractor
 from crewdesk.core.clock import get_current_time
 from crewdesk.core.models import VersionedRecord
+from crewdesk.core.search import build_search_column, build_search_index
 
 DEFAULT_LANGUAGE = "en"
-SEARCH_COLUMN_NAMES = ("full_name", "employee_number", "search_text")
 
 
 class Role(StrEnum):
@@ -38,12 +38,7 @@ class User(VersionedRecord):
         Index(None, "contractor_id", "full_name", "id"),
         Index(None, "contractor_id", "role", "full_name", "id"),
         Index(None, "contractor_id", "status", "full_name", "id"),
-        Index(
-            "ix_users_search",
-            *SEARCH_COLUMN_NAMES,
-            postgresql_using="gin",
-            postgresql_ops=dict.fromkeys(SEARCH_COLUMN_NAMES, "gin_trgm_ops"),
-        ),
+        build_search_index(),
     )
 
     contractor_id: Mapped[UUID] = mapped_column(ForeignKey("contractors.id"))
@@ -63,10 +58,7 @@ class User(VersionedRecord):
     language: Mapped[str] = mapped_column(default=DEFAULT_LANGUAGE)
     receives_notification_mail: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
-    search_text: Mapped[str] = mapped_column(
-        Computed("lower(full_name || ' ' || email || ' ' || employee_number)", persisted=True),
-        deferred=True,
-    )
+    search_text: Mapped[str] = build_search_column("full_name", "email", "employee_number")
 
     contractor: Mapped[Contractor] = relationship(lazy="raise_on_sql", innerjoin=True)
     approver: Mapped["User | None"] = relationship(remote_side="User.id", lazy="raise_on_sql")

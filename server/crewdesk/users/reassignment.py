@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, Update, func, select, union_all, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
+from crewdesk.core.database import inline_constant
 from crewdesk.core.error_codes import ErrorCode
 from crewdesk.core.errors import BusinessRuleError
 from crewdesk.decisions.models import DecidableItem
@@ -16,8 +17,8 @@ from crewdesk.users.access import lock_users
 from crewdesk.users.administrators import build_active_admin_filter
 from crewdesk.users.models import User, UserStatus
 
-IS_SUBMITTED_REQUEST = ServiceRequest.status == RequestStatus.SUBMITTED
-IS_SUBMITTED_TIMESHEET = Timesheet.status == TimesheetStatus.SUBMITTED
+IS_SUBMITTED_REQUEST = ServiceRequest.status == inline_constant(RequestStatus.SUBMITTED)
+IS_SUBMITTED_TIMESHEET = Timesheet.status == inline_constant(TimesheetStatus.SUBMITTED)
 SUBMITTED_ITEMS = union_all(
     select(ServiceRequest.user_id, ServiceRequest.approver_id).where(IS_SUBMITTED_REQUEST),
     select(Timesheet.user_id, Timesheet.approver_id).where(IS_SUBMITTED_TIMESHEET),

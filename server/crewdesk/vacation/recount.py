@@ -3,9 +3,10 @@
 from datetime import date
 from decimal import Decimal
 
-from sqlalchemy import select
+from sqlalchemy import and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from crewdesk.contractors.locking import lock_calendar_for_update
 from crewdesk.contractors.working_days import get_holiday_dates
 from crewdesk.core.schemas import MAX_DATE, MIN_DATE, serialize_decimal
 from crewdesk.requests.actions import publish_request_change
@@ -29,11 +30,11 @@ from crewdesk.vacation.models import LedgerKind
 async def lock_work_calendar(session: AsyncSession, actor: User) -> None:
     """Call before changing holidays or weekend days, and before taking any other lock.
 
-    Every action on a request locks its owner. With all users locked, such an action has either
-    committed, so the recount sees it, or waits and then reads the new calendar.
+    A vacation's submission holds the calendar for share. It has therefore either committed, so
+    the recount sees it, or waits and then reads the new calendar.
     """
     await lock_user_administration(session, actor)
-    await lock_users(session, User.contractor_id == actor.contractor_id)
+    await lock_calendar_for_update(session, actor.contractor)
 
 
 async def recount_vacations(
@@ -42,14 +43,13 @@ async def recount_vacations(
     """Recount the vacations that overlap start_date..end_date and have not ended."""
     contractor = actor.contractor
     holiday_dates = await get_holiday_dates(session, contractor.id, MIN_DATE, MAX_DATE)
-    vacations = await session.scalars(
-        select(ServiceRequest).where(
-            ServiceRequest.contractor_id == contractor.id,
-            ServiceRequest.end_date >= contractor.today,
-            build_period_filter(RequestType.VACATION, RESERVING_STATUSES, start_date, end_date),
-        )
+    is_affected = and_(
+        ServiceRequest.contractor_id == contractor.id,
+        ServiceRequest.end_date >= contractor.today,
+        build_period_filter(RequestType.VACATION, RESERVING_STATUSES, start_date, end_date),
     )
-    for vacation in vacations:
+    await lock_users(session, User.id.in_(select(ServiceRequest.user_id).where(is_affected)))
+    for vacation in await session.scalars(select(ServiceRequest).where(is_affected)):
         days = count_submitted_days(vacation, contractor.weekend_days, holiday_dates)
         if days != vacation.days:
             update_vacation_days(session, vacation, days, actor)

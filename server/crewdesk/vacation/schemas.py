@@ -28,6 +28,7 @@ class VacationBalance(ApiModel):
 
 class AdjustmentType(StrEnum):
     MANUAL = auto()
+    OPENING_BALANCE = auto()
     RECOUNT = auto()
     CANCELLATION = auto()
 

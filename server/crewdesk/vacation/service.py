@@ -18,9 +18,9 @@ from crewdesk.vacation.schemas import AdjustmentBody, AdjustmentType, LedgerEntr
 def get_adjustment_type(entry: LedgerEntry) -> AdjustmentType | None:
     if entry.kind != LedgerKind.ADJUSTMENT:
         return None
+    # A manual adjustment and a cancellation require a reason; an import and a recount have none.
     if entry.request_id is None:
-        return AdjustmentType.MANUAL
-    # A cancellation stores its mandatory comment as the reason; a recount has none.
+        return AdjustmentType.MANUAL if entry.reason else AdjustmentType.OPENING_BALANCE
     return AdjustmentType.CANCELLATION if entry.reason else AdjustmentType.RECOUNT
 
 

@@ -63,6 +63,14 @@ async def test_opening_balance_sets_available_days(
     assert (balance["entitlement"], balance["available"]) == (30, expected_available)
 
 
+async def test_opening_balance_has_its_own_adjustment_type(admin_client):
+    await apply_import(admin_client, build_csv(build_line(opening_balance="12")))
+
+    user = await find_user(admin_client)
+    entry = (await admin_client.get(f"/vacation/ledger?userId={user['id']}")).json()["items"][0]
+    assert (entry["adjustmentType"], entry["reason"]) == ("opening_balance", None)
+
+
 async def test_apply_with_an_error_changes_nothing(admin_client):
     content = build_csv(build_line(), build_line(**SECOND_USER_CELLS, role="Welder"))
 

@@ -70,6 +70,15 @@ async def test_absence_follows_admin_action(approver_client, admin_client, actio
     assert len(response.json()["items"]) == expected_count
 
 
+async def test_long_absence_is_listed_beside_a_short_one(employee_client, admin_client):
+    await submit_vacation(employee_client, "2026-06-01", "2027-02-01", leaveType="unpaid")
+    await submit_vacation(employee_client, "2027-02-07", "2027-02-07")
+
+    absences = (await get_absences(admin_client)).json()["items"]
+
+    assert [absence["startDate"] for absence in absences] == ["2026-06-01", "2027-02-07"]
+
+
 async def test_overtime_is_not_an_absence(employee_client, approver_client):
     (await submit_overtime(employee_client, "2027-02-07")).raise_for_status()
 
@@ -110,11 +119,10 @@ async def test_other_approver_sees_no_absence(factory, contractor, create_client
     assert (await get_absences(client)).json()["items"] == []
 
 
-async def test_other_contractor_sees_no_absence(factory, create_client, employee_client):
+async def test_other_contractor_sees_no_absence(employee_client, other_contractor_client):
     await submit_vacation(employee_client)
-    other_admin = await factory.create_user(await factory.create_contractor(), role=Role.ADMIN)
 
-    assert (await get_absences(await create_client(other_admin))).json()["items"] == []
+    assert (await get_absences(other_contractor_client)).json()["items"] == []
 
 
 async def test_employee_cannot_list_absences(employee_client):

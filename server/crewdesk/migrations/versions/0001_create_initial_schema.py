@@ -136,9 +136,7 @@ def upgrade() -> None:
         sa.Column(
             "search_text",
             sa.Text(),
-            sa.Computed(
-                "lower(full_name || ' ' || email || ' ' || employee_number)", persisted=True
-            ),
+            sa.Computed("lower(full_name||' '||email||' '||employee_number)", persisted=True),
             nullable=False,
         ),
         sa.Column("version", sa.Integer(), nullable=False),
@@ -173,16 +171,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        "ix_users_search",
+        op.f("ix_users_search_text"),
         "users",
-        ["full_name", "employee_number", "search_text"],
+        ["search_text"],
         unique=False,
         postgresql_using="gin",
-        postgresql_ops={
-            "full_name": "gin_trgm_ops",
-            "employee_number": "gin_trgm_ops",
-            "search_text": "gin_trgm_ops",
-        },
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
         "audit_entries",
@@ -219,6 +213,12 @@ def upgrade() -> None:
         sa.Column("subject_name", sa.Text(), nullable=False),
         sa.Column("changes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("lower(subject_name)", persisted=True),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_audit_entries_actor_id")),
         sa.ForeignKeyConstraint(
             ["contractor_id"], ["contractors.id"], name=op.f("fk_audit_entries_contractor_id")
@@ -232,12 +232,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        "ix_audit_entries_search",
+        op.f("ix_audit_entries_search_text"),
         "audit_entries",
-        ["subject_name"],
+        ["search_text"],
         unique=False,
         postgresql_using="gin",
-        postgresql_ops={"subject_name": "gin_trgm_ops"},
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
         "auth_challenges",
@@ -299,6 +299,15 @@ def upgrade() -> None:
         sa.Column("notes", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(full_name||' '||coalesce(email, '')||' '||coalesce(phone, '')||' '||notes)",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["contractor_id"], ["contractors.id"], name=op.f("fk_candidates_contractor_id")
@@ -318,6 +327,14 @@ def upgrade() -> None:
         "candidates",
         ["contractor_id", "stage", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_candidates_search_text"),
+        "candidates",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
         "delegations",
@@ -483,21 +500,28 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        "ix_requests_absences",
+        "requests",
+        ["contractor_id", "start_date", "id", "end_date"],
+        unique=False,
+        postgresql_where=sa.text("type = 'vacation'"),
+    )
+    op.create_index(
         op.f("ix_requests_contractor_id_submitted_at_id"),
         "requests",
         ["contractor_id", "submitted_at", "id"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_requests_contractor_id_type_end_date"),
+        op.f("ix_requests_contractor_id_type_end_date_start_date"),
         "requests",
-        ["contractor_id", "type", "end_date"],
+        ["contractor_id", "type", "end_date", "start_date"],
         unique=False,
     )
     op.create_index(
         "ix_requests_inbox",
         "requests",
-        ["approver_id", "submitted_at", "id"],
+        ["approver_id", "contractor_id"],
         unique=False,
         postgresql_where=sa.text("status = 'submitted'"),
     )
@@ -517,6 +541,12 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'approved'"),
     )
     op.create_index(
+        "ix_requests_site_code",
+        "requests",
+        [sa.literal_column("lower(payload ->> 'siteCode')")],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_requests_user_id_created_at_id"),
         "requests",
         ["user_id", "created_at", "id"],
@@ -527,6 +557,13 @@ def upgrade() -> None:
         "requests",
         ["user_id", "type", "end_date", "start_date"],
         unique=False,
+    )
+    op.create_index(
+        "ix_requests_vacation_length",
+        "requests",
+        ["contractor_id", sa.literal_column("(end_date - start_date)")],
+        unique=False,
+        postgresql_where=sa.text("type = 'vacation'"),
     )
     op.create_table(
         "site_assignments",
@@ -605,9 +642,16 @@ def upgrade() -> None:
     op.create_index(
         "ix_timesheets_inbox",
         "timesheets",
-        ["approver_id", "submitted_at", "id"],
+        ["approver_id", "contractor_id"],
         unique=False,
         postgresql_where=sa.text("status = 'submitted'"),
+    )
+    op.create_index(
+        "ix_timesheets_site_codes",
+        "timesheets",
+        [sa.literal_column("jsonb_path_query_array(entries, '$[*].\"siteCode\"')")],
+        unique=False,
+        postgresql_using="gin",
     )
     op.create_table(
         "documents",
@@ -873,6 +917,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_documents_candidate_id"), table_name="documents")
     op.drop_table("documents")
+    op.drop_index("ix_timesheets_site_codes", table_name="timesheets", postgresql_using="gin")
     op.drop_index(
         "ix_timesheets_inbox",
         table_name="timesheets",
@@ -883,8 +928,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_site_assignments_user_id_start_date"), table_name="site_assignments")
     op.drop_index("ix_site_assignments_site_code", table_name="site_assignments")
     op.drop_table("site_assignments")
+    op.drop_index(
+        "ix_requests_vacation_length",
+        table_name="requests",
+        postgresql_where=sa.text("type = 'vacation'"),
+    )
     op.drop_index(op.f("ix_requests_user_id_type_end_date_start_date"), table_name="requests")
     op.drop_index(op.f("ix_requests_user_id_created_at_id"), table_name="requests")
+    op.drop_index("ix_requests_site_code", table_name="requests")
     op.drop_index(
         "ix_requests_processing_queue",
         table_name="requests",
@@ -899,8 +950,11 @@ def downgrade() -> None:
     op.drop_index(
         "ix_requests_inbox", table_name="requests", postgresql_where=sa.text("status = 'submitted'")
     )
-    op.drop_index(op.f("ix_requests_contractor_id_type_end_date"), table_name="requests")
+    op.drop_index(op.f("ix_requests_contractor_id_type_end_date_start_date"), table_name="requests")
     op.drop_index(op.f("ix_requests_contractor_id_submitted_at_id"), table_name="requests")
+    op.drop_index(
+        "ix_requests_absences", table_name="requests", postgresql_where=sa.text("type = 'vacation'")
+    )
     op.drop_table("requests")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_index(
@@ -918,6 +972,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_delegations_delegate_id"), table_name="delegations")
     op.drop_index(op.f("ix_delegations_approver_id"), table_name="delegations")
     op.drop_table("delegations")
+    op.drop_index(
+        op.f("ix_candidates_search_text"),
+        table_name="candidates",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
     op.drop_index(op.f("ix_candidates_contractor_id_stage_created_at_id"), table_name="candidates")
     op.drop_index(op.f("ix_candidates_contractor_id_created_at_id"), table_name="candidates")
     op.drop_table("candidates")
@@ -925,22 +985,18 @@ def downgrade() -> None:
     op.drop_table("auth_sessions")
     op.drop_table("auth_challenges")
     op.drop_index(
-        "ix_audit_entries_search",
+        op.f("ix_audit_entries_search_text"),
         table_name="audit_entries",
         postgresql_using="gin",
-        postgresql_ops={"subject_name": "gin_trgm_ops"},
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.drop_index(op.f("ix_audit_entries_contractor_id_at_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
     op.drop_index(
-        "ix_users_search",
+        op.f("ix_users_search_text"),
         table_name="users",
         postgresql_using="gin",
-        postgresql_ops={
-            "full_name": "gin_trgm_ops",
-            "employee_number": "gin_trgm_ops",
-            "search_text": "gin_trgm_ops",
-        },
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.drop_index(op.f("ix_users_contractor_id_status_full_name_id"), table_name="users")
     op.drop_index(op.f("ix_users_contractor_id_role_full_name_id"), table_name="users")
