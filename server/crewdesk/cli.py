@@ -14,6 +14,7 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewdesk.account import operator_workflow
+from crewdesk.core.error_handlers import describe_error
 from crewdesk.core.mail import MailDeliveryError, SmtpMailer
 from crewdesk.core.resources import create_resources
 from crewdesk.core.schemas import RequiredShortText
@@ -118,8 +119,7 @@ def describe_database_error(error: Exception) -> str:
     cause = error.orig if isinstance(error, DBAPIError) else error
     if getattr(cause, "sqlstate", None) in OUTDATED_SCHEMA_SQLSTATES:
         return "the database schema is not up to date; run `python -m crewdesk migrate`"
-    first_line, _, _ = str(cause).partition("\n")
-    return f"the database at DATABASE_URL is not usable: {first_line or type(cause).__name__}"
+    return f"the database at DATABASE_URL is not usable: {describe_error(error)}"
 
 
 def exit_with_error(message: str) -> NoReturn:

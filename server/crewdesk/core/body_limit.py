@@ -1,3 +1,5 @@
+from decimal import Decimal
+
 from starlette.datastructures import Headers
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Receive, Scope, Send
@@ -28,7 +30,8 @@ class BodyLimitMiddleware:
             max_bytes, code = MAX_JSON_BODY_BYTES, ErrorCode.PAYLOAD_TOO_LARGE
 
         content_length = headers.get("content-length", "")
-        if content_length.isdecimal() and int(content_length) > max_bytes:
+        # int() raises ValueError for more than 4,300 digits.
+        if content_length.isdecimal() and Decimal(content_length) > max_bytes:
             message = f"content_length={content_length} exceeds max_bytes={max_bytes}"
             await build_error_response(PayloadTooLargeError(code, message))(scope, receive, send)
             return

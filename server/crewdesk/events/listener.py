@@ -9,6 +9,7 @@ import structlog
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from crewdesk.core.error_handlers import describe_error
 from crewdesk.core.resources import Resources
 from crewdesk.events.hub import EventHub
 from crewdesk.events.publisher import CHANNEL_NAME, Change
@@ -38,7 +39,7 @@ async def run_listener(hub: EventHub) -> None:
         try:
             await listen_for_changes(hub)
         except Exception as error:
-            logger.warning("event_listener_disconnected", error_type=type(error).__name__)
+            logger.warning("event_listener_disconnected", error=describe_error(error))
         await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
 

@@ -6,6 +6,7 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from crewdesk.core.error_codes import ErrorCode
+from crewdesk.core.error_handlers import describe_error
 from crewdesk.core.errors import AuthenticationError, ForbiddenError
 from crewdesk.core.resources import AppResources
 from crewdesk.events.connection import serve_connection
@@ -30,5 +31,5 @@ async def stream_events(websocket: WebSocket, resources: AppResources) -> None:
         except ForbiddenError as error:
             await websocket.close(ACCOUNT_DISABLED_CLOSE_CODE, error.code)
         except (DBAPIError, PoolTimeoutError, OSError) as error:
-            logger.warning("database_unavailable", error_type=type(error).__name__)
+            logger.warning("service_unavailable", error=describe_error(error))
             await websocket.close(status.WS_1013_TRY_AGAIN_LATER, ErrorCode.SERVICE_UNAVAILABLE)
