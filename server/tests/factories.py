@@ -34,7 +34,9 @@ class Factory:
             "yearly_entitlement": Decimal(30),
             "requires_one_time_code": False,
         }
-        user = await self.insert_record(User(**defaults | overrides))
+        user = User(**defaults | overrides)
         async with self.session_factory.begin() as session:
+            session.add(user)
+            await session.flush()
             await grant_entitlements(session, User.id == user.id, contractor.today.year)
         return user

@@ -7,6 +7,8 @@ from email import message_from_bytes, policy
 
 from aiosmtpd.smtp import SMTP
 
+from tests.waiting import wait_until
+
 LOOPBACK_HOST = "127.0.0.1"
 
 
@@ -18,6 +20,16 @@ class SmtpListener:
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802 - aiosmtpd's hook name
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
         return "250 OK"
+
+    async def wait_for_message(self, recipient, subject_part):
+        async def find_messages():
+            return [
+                message
+                for message in self.messages
+                if message["To"] == recipient and subject_part in message["Subject"]
+            ]
+
+        return (await wait_until(find_messages))[-1]
 
 
 @asynccontextmanager

@@ -2,7 +2,6 @@ from uuid import uuid4
 
 import pytest
 
-from crewdesk.users.models import Role
 from tests.requests.api import submit_insurance, submit_vacation
 from tests.timesheets.api import save_timesheet, submit_timesheet
 
@@ -56,11 +55,10 @@ async def test_repeated_item_is_approved_once(employee_client, approver_client):
     assert (await employee_client.get("/vacation/balance")).json()["taken"] == 5
 
 
-async def test_other_contractors_item_is_not_found(factory, create_client, employee_client):
+async def test_other_contractors_item_is_not_found(employee_client, other_contractor_client):
     week = build_item("timesheet", await submit_timesheet(employee_client))
-    other_admin = await factory.create_user(await factory.create_contractor(), role=Role.ADMIN)
 
-    response = await approve_items(await create_client(other_admin), [week])
+    response = await approve_items(other_contractor_client, [week])
 
     assert get_error_codes(response) == ["not_found"]
 

@@ -138,12 +138,11 @@ async def test_admin_inbox_omits_own_items(factory, contractor, admin_client):
     assert await list_inbox_values(admin_client, "type") == []
 
 
-async def test_admin_inbox_omits_other_contractor(factory, create_client, admin, approver_client):
+async def test_admin_inbox_omits_other_contractor(admin, approver_client, other_contractor_client):
     (await submit_timesheet(approver_client)).raise_for_status()
     (await submit_vacation(approver_client)).raise_for_status()
-    other_admin = await factory.create_user(await factory.create_contractor(), role=Role.ADMIN)
 
-    assert await list_inbox_values(await create_client(other_admin), "type") == []
+    assert await list_inbox_values(other_contractor_client, "type") == []
 
 
 @pytest.mark.parametrize(

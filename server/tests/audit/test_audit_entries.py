@@ -1,7 +1,6 @@
 import pytest
 
 from crewdesk.audit.models import AuditEntry, AuditEvent
-from crewdesk.users.models import Role
 from tests.users.api import deactivate_user, invite_user, post_user_action, update_user
 
 
@@ -94,11 +93,10 @@ async def test_entry_of_operator_command_has_no_actor(admin_client, factory, con
     assert entry["actor"] is None
 
 
-async def test_other_contractor_sees_no_entries(admin_client, factory, create_client):
-    other_admin = await factory.create_user(await factory.create_contractor(), role=Role.ADMIN)
+async def test_other_contractor_sees_no_entries(admin_client, other_contractor_client):
     await invite_user(admin_client)
 
-    entries = await list_entries(await create_client(other_admin))
+    entries = await list_entries(other_contractor_client)
 
     assert entries == []
 

@@ -64,12 +64,6 @@ async def change_password(client, signed_in, current_password=PASSWORD, new_pass
     )
 
 
-async def post_user_action(admin_client, user, action):
-    version = (await admin_client.get(f"/users/{user.id}")).json()["version"]
-    response = await admin_client.post(f"/users/{user.id}/{action}", json={"version": version})
-    return response.raise_for_status()
-
-
 async def call_in_parallel(call_count, function, *arguments):
     return await asyncio.gather(*(function(*arguments) for _ in range(call_count)))
 

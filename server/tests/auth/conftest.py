@@ -10,8 +10,7 @@ from crewdesk.auth.passwords import hash_secret, hashing_context
 from crewdesk.core.clock import get_current_time
 from crewdesk.users.models import UserStatus
 from tests.auth.api import EMAIL, PASSWORD, log_in
-
-TIMEOUT_SECONDS = 10
+from tests.waiting import TIMEOUT_SECONDS
 
 
 @pytest.fixture(autouse=True)

@@ -8,9 +8,9 @@ from tests.auth.api import (
     change_password,
     get_status_and_code,
     log_in,
-    post_user_action,
     refresh_session,
 )
+from tests.users.api import post_user_action
 
 
 @pytest.mark.parametrize(("password", "expected_status"), [(NEW_PASSWORD, 200), (PASSWORD, 401)])

@@ -12,10 +12,10 @@ from tests.auth.api import (
     get_latest_code,
     get_status_and_code,
     log_in,
-    post_user_action,
     resend_code,
     verify_code,
 )
+from tests.users.api import post_user_action
 
 
 @pytest.fixture

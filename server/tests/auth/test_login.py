@@ -10,8 +10,8 @@ from tests.auth.api import (
     get_account,
     get_status_and_code,
     log_in,
-    post_user_action,
 )
+from tests.users.api import post_user_action
 
 
 async def test_login_returns_the_account(client, user):

@@ -13,9 +13,9 @@ from tests.auth.api import (
     get_status_and_code,
     log_in,
     log_out,
-    post_user_action,
     refresh_session,
 )
+from tests.users.api import post_user_action
 
 
 @pytest.fixture

@@ -11,11 +11,11 @@ from tests.auth.api import (
     get_latest_code,
     get_status_and_code,
     log_in,
-    post_user_action,
     set_password,
     verify_code,
 )
 from tests.requests.api import submit_vacation
+from tests.users.api import post_user_action
 
 
 @pytest.fixture

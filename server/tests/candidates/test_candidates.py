@@ -1,6 +1,5 @@
 import pytest
 
-from crewdesk.users.models import Role
 from tests.candidates.api import (
     create_candidate,
     delete_candidate,
@@ -16,12 +15,6 @@ RECORD_ROUTES = [
     ("DELETE", "/candidates/{id}/documents/{cv_id}"),
 ]
 COLLECTION_ROUTES = [("GET", "/candidates"), ("POST", "/candidates"), ("GET", "/candidates/counts")]
-
-
-@pytest.fixture
-async def other_contractor_client(factory, create_client):
-    other_admin = await factory.create_user(await factory.create_contractor(), role=Role.ADMIN)
-    return await create_client(other_admin)
 
 
 @pytest.fixture

@@ -58,8 +58,7 @@ async def test_refused_invite_leaves_candidate_unchanged(admin_client, admin, ca
     assert (unchanged["stage"], unchanged["documentIds"]) == ("applied", [cv_id])
 
 
-async def test_candidate_of_other_contractor_is_not_found(admin_client, factory):
-    other_contractor = await factory.create_contractor()
+async def test_candidate_of_other_contractor_is_not_found(admin_client, factory, other_contractor):
     other_candidate = await factory.insert_record(
         Candidate(contractor_id=other_contractor.id, full_name="Joel Reyes")
     )

@@ -16,25 +16,14 @@ from tests.auth.api import (
     set_password,
     verify_code,
 )
-from tests.smtp import reserve_closed_port, start_smtp_listener
-
-
-@pytest.fixture
-async def listener():
-    async with start_smtp_listener() as listener:
-        yield listener
+from tests.processes import build_environment
+from tests.smtp import reserve_closed_port
 
 
 @pytest.fixture(autouse=True)
-def environment(monkeypatch, resources, listener):
-    settings = resources.settings
-    monkeypatch.setenv("DATABASE_URL", settings.database_url)
-    monkeypatch.setenv("SECRET_KEY", settings.secret_key.get_secret_value())
-    monkeypatch.setenv("STORAGE_DIRECTORY", str(settings.storage_directory))
-    monkeypatch.setenv("MAIL_FROM", settings.mail_from)
-    monkeypatch.setenv("SMTP_HOST", settings.smtp_host)
-    monkeypatch.setenv("SMTP_PORT", str(listener.port))
-    monkeypatch.setenv("SMTP_SECURITY", "none")
+def environment(monkeypatch, resources, smtp_listener):
+    for name, value in build_environment(resources.settings, smtp_listener.port).items():
+        monkeypatch.setenv(name, value)
 
 
 async def run_command(*arguments):
@@ -67,10 +56,10 @@ async def test_first_administrator_can_sign_in(anonymous_client, mailer):
     assert account["contractor"]["name"] == "Gulf Works"
 
 
-async def test_create_contractor_mails_the_temporary_password(listener):
+async def test_create_contractor_mails_the_temporary_password(smtp_listener):
     result = await create_contractor()
 
-    [message] = listener.messages
+    [message] = smtp_listener.messages
     assert get_temporary_password(result) in message.get_content()
 
 

@@ -1,28 +1,18 @@
-import subprocess
-import sys
-
 import pytest
 
 from crewdesk.core.settings import Settings
 from crewdesk.main import create_app
-
-PROCESS_TIMEOUT_SECONDS = 60
+from tests.processes import UVICORN_ARGUMENTS, run_module
 
 
 @pytest.fixture(autouse=True)
-def empty_environment(monkeypatch, pytestconfig):
-    monkeypatch.chdir(pytestconfig.rootpath)
+def empty_environment(monkeypatch):
     for field_name in Settings.model_fields:
         monkeypatch.delenv(field_name.upper(), raising=False)
 
 
-def run_module(*arguments):
-    command = [sys.executable, "-m", *arguments]
-    return subprocess.run(command, capture_output=True, text=True, timeout=PROCESS_TIMEOUT_SECONDS)
-
-
-def test_server_refuses_to_start_without_its_settings():
-    process = run_module("uvicorn", "crewdesk.main:create_app", "--factory", "--port", "0")
+async def test_server_refuses_to_start_without_its_settings():
+    process = await run_module(UVICORN_ARGUMENTS, {})
 
     assert process.returncode == 1
     assert process.stderr.splitlines() == [
@@ -43,9 +33,7 @@ def test_server_refuses_a_short_secret_key(monkeypatch):
         create_app()
 
 
-def test_migrate_requires_only_database_url(monkeypatch, empty_database_url):
-    monkeypatch.setenv("DATABASE_URL", empty_database_url)
-
-    process = run_module("crewdesk", "migrate")
+async def test_migrate_requires_only_database_url(empty_database_url):
+    process = await run_module(["crewdesk", "migrate"], {"DATABASE_URL": empty_database_url})
 
     assert (process.returncode, process.stdout) == (0, "The database schema is up to date.\n")

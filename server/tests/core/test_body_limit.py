@@ -1,7 +1,8 @@
 import pytest
 
+from tests.clients import JSON_HEADERS
+
 DEPENDENT_JSON = b'{"fullName": "Sara Khan", "relation": "child", "birthDate": "2019-05-04"}'
-JSON_HEADERS = {"Content-Type": "application/json"}
 
 
 def build_sized_body(size_bytes):

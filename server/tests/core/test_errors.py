@@ -1,12 +1,10 @@
 from unittest.mock import ANY, Mock
 
 import pytest
-from httpx2 import ASGITransport, AsyncClient
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tests.clients import JSON_HEADERS, create_app_client
 from tests.dependents.api import create_dependent
-
-JSON_HEADERS = {"Content-Type": "application/json"}
 
 
 @pytest.mark.parametrize(
@@ -56,9 +54,9 @@ async def test_malformed_body_has_the_error_shape(employee_client, content, expe
 
 async def test_unhandled_exception_hides_its_details(app, monkeypatch):
     monkeypatch.setattr(AsyncSession, "execute", Mock(side_effect=RuntimeError("internal state")))
-    transport = ASGITransport(app, raise_app_exceptions=False)
+    client = create_app_client(app, raise_app_exceptions=False)
 
-    response = await AsyncClient(transport=transport, base_url="http://testserver").get("/health")
+    response = await client.get("/health")
 
     assert (response.status_code, response.json()["code"]) == (500, "internal_error")
     assert "internal state" not in response.text

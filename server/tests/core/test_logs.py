@@ -1,5 +1,10 @@
 import json
-from unittest.mock import ANY
+import logging
+from unittest.mock import ANY, Mock
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tests.clients import create_app_client
 
 
 async def test_call_logs_one_json_line_with_its_request_id(anonymous_client, capsys):
@@ -36,3 +41,26 @@ async def test_log_omits_headers_query_and_body(anonymous_client, capsys):
 
     assert "/auth/login" in log_output
     assert "secret" not in log_output
+
+
+async def test_unhandled_exception_is_logged_with_the_id_of_its_response(app, monkeypatch, capsys):
+    monkeypatch.setattr(AsyncSession, "execute", Mock(side_effect=RuntimeError))
+
+    response = await create_app_client(app, raise_app_exceptions=False).get("/health")
+
+    entries = map(json.loads, capsys.readouterr().out.splitlines())
+    assert [(entry["event"], entry["request_id"]) for entry in entries] == [
+        ("http_request", response.headers["X-Request-ID"]),
+        ("unhandled_exception", response.headers["X-Request-ID"]),
+    ]
+
+
+def test_library_record_is_a_json_line(app, capsys):
+    logging.getLogger("apscheduler.scheduler").warning("Run of job %s was skipped", "example")
+
+    assert json.loads(capsys.readouterr().out) == {
+        "event": "Run of job example was skipped",
+        "logger": "apscheduler.scheduler",
+        "level": "warning",
+        "timestamp": ANY,
+    }

@@ -1,15 +1,22 @@
+import ssl
+import subprocess
+
 import pytest
 from aiosmtpd.smtp import AuthResult
-from httpx2 import ASGITransport, AsyncClient
 from pydantic import SecretStr
 
 from crewdesk.auth.passwords import hash_secret
 from crewdesk.core.mail import Mail, MailDeliveryError, SmtpMailer
 from crewdesk.main import create_app
 from tests.auth.api import EMAIL, PASSWORD, extract_code, log_in, verify_code
+from tests.clients import create_app_client
 from tests.smtp import reserve_closed_port, start_smtp_listener
 
 MAIL = Mail(recipient="imran@example.com", subject="رمز تسجيل الدخول", body="مرحبًا عمران، JUB-02")
+CERTIFICATE_COMMAND = (
+    "openssl req -x509 -newkey rsa:2048 -nodes -days 1 -keyout key.pem -out certificate.pem"
+    " -subj /CN=localhost -addext subjectAltName=IP:127.0.0.1"
+)
 
 
 def create_mailer(settings, **overrides):
@@ -28,6 +35,39 @@ async def listener():
         yield listener
 
 
+@pytest.fixture(scope="module")
+def certificate_path(tmp_path_factory):
+    """A self-signed certificate for the loopback address, with key.pem beside it."""
+    directory = tmp_path_factory.mktemp("tls")
+    subprocess.run(CERTIFICATE_COMMAND.split(), cwd=directory, check=True, capture_output=True)
+    return directory / "certificate.pem"
+
+
+@pytest.fixture
+async def starttls_listener(certificate_path):
+    """Accepts mail only after STARTTLS and a login."""
+    tls_context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
+    tls_context.load_cert_chain(certificate_path, certificate_path.with_name("key.pem"))
+    async with start_smtp_listener(
+        tls_context=tls_context,
+        require_starttls=True,
+        authenticator=check_smtp_credentials,
+        auth_required=True,
+    ) as listener:
+        yield listener
+
+
+@pytest.fixture
+def starttls_mailer(settings, starttls_listener):
+    return create_mailer(
+        settings,
+        smtp_port=starttls_listener.port,
+        smtp_security="starttls",
+        smtp_username="crewdesk",
+        smtp_password=SecretStr("smtp password"),
+    )
+
+
 @pytest.fixture
 def smtp_settings(settings, listener):
     return settings.model_copy(update={"smtp_port": listener.port})
@@ -37,7 +77,7 @@ def smtp_settings(settings, listener):
 async def client(smtp_settings):
     """A client of an application that has the production mailer."""
     app = create_app(smtp_settings)
-    yield AsyncClient(transport=ASGITransport(app), base_url="http://testserver")
+    yield create_app_client(app)
     await app.state.resources.engine.dispose()
 
 
@@ -74,6 +114,23 @@ async def test_arabic_text_is_delivered_unchanged(smtp_settings, listener):
     [message] = listener.messages
     assert message["Subject"] == "رمز تسجيل الدخول"
     assert message.get_content() == "مرحبًا عمران، JUB-02\r\n"
+
+
+async def test_starttls_with_login_delivers_mail(
+    starttls_mailer, starttls_listener, certificate_path, monkeypatch
+):
+    monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
+
+    await starttls_mailer.send_mail(MAIL)
+
+    assert [message["To"] for message in starttls_listener.messages] == ["imran@example.com"]
+
+
+async def test_starttls_refuses_an_untrusted_certificate(starttls_mailer, starttls_listener):
+    with pytest.raises(MailDeliveryError, match="CERTIFICATE_VERIFY_FAILED"):
+        await starttls_mailer.send_mail(MAIL)
+
+    assert starttls_listener.messages == []
 
 
 async def test_starttls_refuses_a_server_without_tls(smtp_settings, listener):

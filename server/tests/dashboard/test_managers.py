@@ -117,9 +117,11 @@ async def test_missing_timesheet_count_is_for_last_week(clock, create_client, em
     assert (dashboard["lastWeekStart"], dashboard["missingTimesheetCount"]) == ("2027-01-10", 1)
 
 
-async def test_headcount_covers_own_contractor(factory, contractor, employee, admin_client):
+async def test_headcount_covers_own_contractor(
+    factory, contractor, employee, admin_client, other_contractor
+):
     await factory.create_user(contractor, status=UserStatus.INVITED)
-    await factory.create_user(await factory.create_contractor(), role=Role.ADMIN)
+    await factory.create_user(other_contractor, role=Role.ADMIN)
 
     dashboard = (await admin_client.get("/dashboard/admin")).json()
 

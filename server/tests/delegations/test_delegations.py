@@ -120,10 +120,8 @@ async def test_create_rejects_approver_as_own_delegate(approver_client, approver
     assert response.json()["fields"]["delegateId"]["code"] == "invalid_delegate"
 
 
-async def test_delegate_of_another_contractor_is_not_found(admin_client, factory):
-    other_admin = await factory.create_user(await factory.create_contractor(), role=Role.ADMIN)
-
-    response = await create_delegation(admin_client, other_admin)
+async def test_delegate_of_another_contractor_is_not_found(admin_client, other_contractor_admin):
+    response = await create_delegation(admin_client, other_contractor_admin)
 
     assert response.status_code == 404
 

@@ -2,8 +2,8 @@ import pytest
 
 from crewdesk.requests.models import RequestStatus, RequestType, ServiceRequest
 from tests.dependents.api import create_dependent, delete_dependent
-from tests.documents.transactions import run_overlapping_calls
 from tests.requests.api import create_draft, post_action
+from tests.transactions import run_overlapping_calls
 
 
 @pytest.fixture

@@ -155,11 +155,9 @@ async def test_dependent_is_hidden_from_unrelated_user(
     assert response.status_code == 404
 
 
-async def test_dependent_is_hidden_from_other_contractor(employee_client, create_client, factory):
+async def test_dependent_is_hidden_from_other_contractor(employee_client, other_contractor_client):
     created = await create_dependent(employee_client)
-    other_admin = await factory.create_user(await factory.create_contractor(), role=Role.ADMIN)
-    client = await create_client(other_admin)
 
-    response = await client.get(f"/dependents/{created.json()['id']}")
+    response = await other_contractor_client.get(f"/dependents/{created.json()['id']}")
 
     assert response.status_code == 404

@@ -20,17 +20,22 @@ async def candidate(factory, contractor):
 
 @pytest.fixture
 async def clients(
-    factory, contractor, create_client, employee_client, approver_client, admin_client
+    factory,
+    contractor,
+    create_client,
+    employee_client,
+    approver_client,
+    admin_client,
+    other_contractor_client,
 ):
     """Signed-in clients, by the relation of their user to `employee`."""
     colleague = await factory.create_user(contractor)
     other_approver = await factory.create_user(contractor, role=Role.APPROVER)
-    other_admin = await factory.create_user(await factory.create_contractor(), role=Role.ADMIN)
     return {
         "owner": employee_client,
         "approver": approver_client,
         "admin": admin_client,
         "colleague": await create_client(colleague),
         "other_approver": await create_client(other_approver),
-        "other_contractor_admin": await create_client(other_admin),
+        "other_contractor_admin": other_contractor_client,
     }

@@ -2,8 +2,8 @@ import pytest
 
 from tests.dependents.api import create_dependent, delete_dependent
 from tests.documents.api import create_document, list_documents, list_stored_files
-from tests.documents.transactions import run_overlapping_calls
 from tests.requests.api import create_draft, submit_request
+from tests.transactions import run_overlapping_calls
 
 
 async def attach_to_draft(client, document_id):

@@ -18,7 +18,7 @@ from tests.documents.api import (
     list_stored_files,
     upload_document,
 )
-from tests.documents.transactions import intercept_write_commit, raise_connection_error
+from tests.transactions import intercept_write_commit, raise_connection_error
 
 
 async def generate_aborted_body():

@@ -1,10 +1,16 @@
 import asyncio
 import json
+from contextlib import asynccontextmanager
 from uuid import uuid4
 
-from crewdesk.events.publisher import ResourceName, publish_change
+from websockets.asyncio.client import connect
 
-TIMEOUT_SECONDS = 30
+from crewdesk.events.publisher import ResourceName, publish_change
+from tests.waiting import TIMEOUT_SECONDS
+
+
+def connect_websocket(port, path="/events"):
+    return connect(f"ws://127.0.0.1:{port}{path}", proxy=None, open_timeout=TIMEOUT_SECONDS)
 
 
 def build_credentials(client):
@@ -13,6 +19,18 @@ def build_credentials(client):
 
 async def receive_message(websocket):
     return json.loads(await asyncio.wait_for(websocket.recv(), TIMEOUT_SECONDS))
+
+
+async def authenticate_websocket(websocket, client):
+    await websocket.send(build_credentials(client))
+    assert await receive_message(websocket) == {"type": "ready"}
+
+
+@asynccontextmanager
+async def subscribe_to_server(server, client):
+    async with connect_websocket(server.port) as websocket:
+        await authenticate_websocket(websocket, client)
+        yield websocket
 
 
 async def receive_close_code(websocket):

@@ -5,12 +5,11 @@ from unittest.mock import patch
 
 import pytest
 import uvicorn
-from websockets.asyncio.client import connect
 
 from crewdesk.background import JOB_INTERVALS
 from crewdesk.main import create_app
 from dev.server.mailer import InMemoryMailer
-from tests.events.api import build_credentials, receive_message
+from tests.events.api import authenticate_websocket, connect_websocket
 
 
 @pytest.fixture(scope="module")
@@ -30,8 +29,7 @@ async def server_port(settings):
 @pytest.fixture
 async def open_websocket(server_port):
     async with AsyncExitStack() as exit_stack:
-        url = f"ws://127.0.0.1:{server_port}/events"
-        yield lambda: exit_stack.enter_async_context(connect(url, proxy=None))
+        yield lambda: exit_stack.enter_async_context(connect_websocket(server_port))
 
 
 @pytest.fixture
@@ -40,8 +38,7 @@ def subscribe_client(open_websocket):
 
     async def open_authenticated_websocket(client):
         websocket = await open_websocket()
-        await websocket.send(build_credentials(client))
-        assert await receive_message(websocket) == {"type": "ready"}
+        await authenticate_websocket(websocket, client)
         return websocket
 
     return open_authenticated_websocket

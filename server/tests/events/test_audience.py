@@ -11,10 +11,17 @@ CONTRACTOR_USER_LABELS = {"owner", "colleague", "approver", "delegate", "other_a
 
 @pytest.fixture
 async def list_recipients(
-    resources, factory, contractor, create_client, subscribe_client, employee, approver, admin
+    resources,
+    factory,
+    contractor,
+    create_client,
+    subscribe_client,
+    employee,
+    approver,
+    admin,
+    other_contractor,
 ):
     """Connects users in each relation to `employee`. The function names who received a message."""
-    other_contractor = await factory.create_contractor()
     contractors = {contractor.id: contractor, other_contractor.id: other_contractor}
     users = {
         "owner": employee,

@@ -7,12 +7,6 @@ from tests.contractors.api import get_latest_audit_entry
 from tests.holidays.api import create_holiday, delete_holiday, import_holidays, update_holiday
 
 
-@pytest.fixture
-async def other_admin_client(factory, create_client):
-    other_contractor = await factory.create_contractor()
-    return await create_client(await factory.create_user(other_contractor, role=Role.ADMIN))
-
-
 async def get_names_by_date(client, **params):
     response = await client.get("/holidays", params=params)
     return {holiday["date"]: holiday["name"] for holiday in response.json()["items"]}
@@ -36,17 +30,19 @@ async def test_employee_lists_date_range(admin_client, employee_client, params, 
     assert list(names_by_date) == expected_dates
 
 
-async def test_list_omits_other_contractors(admin_client, other_admin_client):
+async def test_list_omits_other_contractors(admin_client, other_contractor_client):
     await create_holiday(admin_client)
 
-    assert await get_names_by_date(other_admin_client) == {}
+    assert await get_names_by_date(other_contractor_client) == {}
 
 
 @pytest.mark.parametrize("change_holiday", [update_holiday, delete_holiday])
-async def test_other_contractor_gets_not_found(admin_client, other_admin_client, change_holiday):
+async def test_other_contractor_gets_not_found(
+    admin_client, other_contractor_client, change_holiday
+):
     created = await create_holiday(admin_client)
 
-    response = await change_holiday(other_admin_client, created)
+    response = await change_holiday(other_contractor_client, created)
 
     assert response.status_code == 404
 

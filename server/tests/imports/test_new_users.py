@@ -121,8 +121,8 @@ async def test_user_cannot_be_their_own_approver(admin_client):
     assert list_cell_errors(response) == [(2, "approverEmail", "approver_is_self")]
 
 
-async def test_approver_of_another_contractor_is_unknown(admin_client, factory):
-    user = await factory.create_user(await factory.create_contractor(), role=Role.APPROVER)
+async def test_approver_of_another_contractor_is_unknown(admin_client, factory, other_contractor):
+    user = await factory.create_user(other_contractor, role=Role.APPROVER)
 
     response = await preview_import(admin_client, build_csv(build_line(approver_email=user.email)))
 
@@ -162,8 +162,9 @@ async def test_email_of_a_colleague_names_their_number(admin_client, factory, co
     assert response.json()["errors"][0]["params"]["employeeNumber"] == "00123"
 
 
-async def test_email_in_another_contractor_reveals_no_number(admin_client, factory):
-    other_contractor = await factory.create_contractor()
+async def test_email_in_another_contractor_reveals_no_number(
+    admin_client, factory, other_contractor
+):
     await factory.create_user(other_contractor, email="anil@example.com", employee_number="00123")
 
     response = await preview_import(admin_client, build_csv(build_line()))

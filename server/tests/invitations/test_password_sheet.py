@@ -64,8 +64,8 @@ async def test_disabled_user_cancels_the_whole_sheet(
     assert (await get_progress(admin_client))["unsent"] == 1
 
 
-async def test_user_of_another_contractor_is_not_found(admin_client, factory):
-    other_user = await factory.create_user(await factory.create_contractor())
+async def test_user_of_another_contractor_is_not_found(admin_client, factory, other_contractor):
+    other_user = await factory.create_user(other_contractor)
 
     response = await create_password_sheet(admin_client, other_user)
 

@@ -7,7 +7,6 @@ import pytest
 
 from crewdesk.core.mail import MailDeliveryError
 from crewdesk.users.models import UserStatus
-from tests.auth.api import post_user_action
 from tests.invitations.api import (
     create_password_sheet,
     get_mailed_password,
@@ -16,6 +15,7 @@ from tests.invitations.api import (
     is_temporary_password_valid,
     run_invitation_job,
 )
+from tests.users.api import post_user_action
 
 
 @pytest.fixture
@@ -59,8 +59,10 @@ async def test_send_skips_a_user_who_needs_no_password(
     assert response.json()["queued"] == 0
 
 
-async def test_send_skips_other_contractors(admin_client, factory, resources, mailer):
-    await factory.create_user(await factory.create_contractor(), status=UserStatus.INVITED)
+async def test_send_skips_other_contractors(
+    admin_client, factory, resources, mailer, other_contractor
+):
+    await factory.create_user(other_contractor, status=UserStatus.INVITED)
 
     await admin_client.post("/invitations/send")
     await run_invitation_job(resources)

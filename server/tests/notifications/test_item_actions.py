@@ -72,15 +72,14 @@ async def test_submit_notifies_current_delegate(
 
 
 async def test_submit_without_approver_notifies_other_admins_of_contractor(
-    factory, contractor, create_client, admin_client
+    factory, contractor, create_client, admin_client, other_contractor_client
 ):
     second_admin = await factory.create_user(contractor, role=Role.ADMIN)
-    foreign_admin = await factory.create_user(await factory.create_contractor(), role=Role.ADMIN)
 
     await submit_vacation(admin_client)
 
     assert await get_unread_count(await create_client(second_admin)) == 1
-    assert await get_unread_count(await create_client(foreign_admin)) == 0
+    assert await get_unread_count(other_contractor_client) == 0
     assert await get_unread_count(admin_client) == 0
 
 

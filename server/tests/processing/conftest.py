@@ -9,10 +9,3 @@ def create_approved_overtime(employee_client, approver_client):
         return await post_action(approver_client, await submit_overtime(employee_client), "approve")
 
     return submit_and_approve
-
-
-@pytest.fixture
-async def other_admin_client(factory, create_client):
-    """The client of another contractor's administrator."""
-    other_contractor = await factory.create_contractor()
-    return await create_client(await factory.create_user(other_contractor, role="admin"))

@@ -85,10 +85,12 @@ async def test_own_mobilization_after_refused_item_starts_assignment(
     assert (await admin_client.get("/roster/summary")).json()["onSiteCount"] == 1
 
 
-async def test_item_of_other_contractor_is_not_found(other_admin_client, create_approved_overtime):
+async def test_item_of_other_contractor_is_not_found(
+    other_contractor_client, create_approved_overtime
+):
     item = build_item(await create_approved_overtime())
 
-    response = await process_items(other_admin_client, [item])
+    response = await process_items(other_contractor_client, [item])
 
     assert list_error_codes(response) == ["not_found"]
 

@@ -76,11 +76,11 @@ async def test_counts_cover_every_type(employee_client, admin_client, create_app
     ],
 )
 async def test_other_contractor_sees_no_request(
-    other_admin_client, create_approved_overtime, path, key, expected_value
+    other_contractor_client, create_approved_overtime, path, key, expected_value
 ):
     await create_approved_overtime()
 
-    response = await other_admin_client.get(path)
+    response = await other_contractor_client.get(path)
 
     assert response.json()[key] == expected_value
 

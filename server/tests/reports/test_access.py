@@ -1,6 +1,5 @@
 import pytest
 
-from crewdesk.users.models import Role
 from tests.reports.api import get_summary
 from tests.requests.api import post_action, submit_overtime
 
@@ -16,13 +15,12 @@ async def test_approver_is_forbidden(approver_client, path):
 
 @pytest.mark.parametrize("report_name", ["payroll", "client-statement"])
 async def test_hours_of_another_contractor_are_excluded(
-    factory, create_client, approve_hours, approver_client, employee_client, report_name
+    approve_hours, approver_client, employee_client, report_name, other_contractor_client
 ):
     await approve_hours("2027-01-03", {"2027-01-03": 8})
     await post_action(approver_client, await submit_overtime(employee_client), "approve")
-    other_admin = await factory.create_user(await factory.create_contractor(), role=Role.ADMIN)
 
-    summary = await get_summary(await create_client(other_admin), report_name, "2027-01")
+    summary = await get_summary(other_contractor_client, report_name, "2027-01")
 
     assert (summary["regularHours"], summary["overtimeHours"]) == (0, 0)
 

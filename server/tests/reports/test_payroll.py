@@ -3,7 +3,6 @@ from datetime import UTC, date, datetime
 import pytest
 
 from crewdesk.contractors.models import Holiday
-from tests.auth.api import post_user_action
 from tests.reports.api import (
     download_report,
     get_open_weeks,
@@ -19,6 +18,7 @@ from tests.timesheets.api import (
     save_timesheet,
     submit_timesheet,
 )
+from tests.users.api import post_user_action
 
 
 @pytest.mark.parametrize(("month", "expected_hours"), [("2026-12", 21.3), ("2027-01", 5)])

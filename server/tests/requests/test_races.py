@@ -4,9 +4,7 @@ import asyncio
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import select, text
 
-from crewdesk.users.models import User
 from tests.requests.api import (
     create_draft,
     delete_request,
@@ -17,36 +15,6 @@ from tests.requests.api import (
 
 FIVE_DAYS = {"startDate": "2027-02-07", "endDate": "2027-02-11"}
 SITE_CHANGE = {"effectiveDate": "2027-02-01", "siteCode": "JUB-02"}
-LOCK_WAIT_TIMEOUT_SECONDS = 10
-BLOCKED_CONNECTION_COUNT = text(
-    "SELECT count(*) FROM pg_stat_activity"
-    " WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
-
-
-async def wait_for_blocked_connections(engine, expected_count):
-    async with asyncio.timeout(LOCK_WAIT_TIMEOUT_SECONDS), engine.connect() as connection:
-        while await connection.scalar(BLOCKED_CONNECTION_COUNT) < expected_count:
-            # pg_stat_activity is cached until the end of the transaction.
-            await connection.rollback()
-
-
-@pytest.fixture
-def run_race(resources, employee):
-    """Returns a function that queues two calls in order on the employee's row lock."""
-
-    async def run_queued_calls(first_call, second_call):
-        async with resources.engine.begin() as connection:
-            await connection.execute(
-                select(User.id).where(User.id == employee.id).with_for_update(key_share=True)
-            )
-            first_task = asyncio.create_task(first_call)
-            await wait_for_blocked_connections(resources.engine, 1)
-            second_task = asyncio.create_task(second_call)
-            await wait_for_blocked_connections(resources.engine, 2)
-        return await asyncio.gather(first_task, second_task)
-
-    return run_queued_calls
 
 
 @pytest.mark.parametrize(

@@ -21,11 +21,10 @@ async def test_request_of_unassigned_user_is_not_found(
     assert response.status_code == 404
 
 
-async def test_request_of_other_contractor_is_not_found(factory, create_client, employee_client):
+async def test_request_of_other_contractor_is_not_found(employee_client, other_contractor_client):
     submitted = await submit_overtime(employee_client)
-    other_admin = await factory.create_user(await factory.create_contractor(), role="admin")
 
-    response = await post_action(await create_client(other_admin), submitted, "approve")
+    response = await post_action(other_contractor_client, submitted, "approve")
 
     assert response.status_code == 404
 

@@ -76,9 +76,10 @@ async def test_resubmit_keeps_number(employee_client, advance_request):
     assert response.json()["number"] == 1001
 
 
-async def test_each_contractor_has_its_own_numbers(factory, create_client, employee_client):
+async def test_each_contractor_has_its_own_numbers(
+    factory, create_client, employee_client, other_contractor
+):
     await submit_overtime(employee_client)
-    other_contractor = await factory.create_contractor()
     await factory.create_user(other_contractor, role="admin")
     other_client = await create_client(await factory.create_user(other_contractor))
 

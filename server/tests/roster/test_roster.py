@@ -161,8 +161,8 @@ async def test_disabled_user_is_excluded(factory, contractor, admin_client):
     assert await list_names(admin_client) == ["Dana Yousef"]
 
 
-async def test_user_of_other_contractor_is_excluded(factory, admin_client):
-    await factory.create_user(await factory.create_contractor())
+async def test_user_of_other_contractor_is_excluded(factory, admin_client, other_contractor):
+    await factory.create_user(other_contractor)
 
     assert await list_names(admin_client) == ["Dana Yousef"]
 

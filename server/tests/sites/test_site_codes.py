@@ -84,8 +84,10 @@ async def test_request_draft_does_not_block_delete(site, employee_client, admin_
     assert response.status_code == 204
 
 
-async def test_other_contractor_does_not_block_delete(site, factory, admin_client):
-    other_user = await factory.create_user(await factory.create_contractor())
+async def test_other_contractor_does_not_block_delete(
+    site, factory, admin_client, other_contractor
+):
+    other_user = await factory.create_user(other_contractor)
     await factory.insert_record(build_assignment(other_user, "JUB-02"))
 
     response = await delete_site(admin_client, site)

@@ -7,13 +7,6 @@ from crewdesk.audit.models import AuditEntry
 from tests.sites.api import create_site, delete_site, update_site
 
 
-@pytest.fixture
-async def other_admin_client(factory, create_client):
-    return await create_client(
-        await factory.create_user(await factory.create_contractor(), role="admin")
-    )
-
-
 async def list_codes(client, **params):
     return [site["code"] for site in (await client.get("/sites", params=params)).json()["items"]]
 
@@ -123,18 +116,20 @@ async def test_approver_cannot_change_site(admin_client, approver_client, write_
 
 
 @pytest.mark.parametrize("write_site", [update_site, delete_site])
-async def test_site_of_other_contractor_is_not_found(admin_client, other_admin_client, write_site):
-    response = await write_site(other_admin_client, await create_site(admin_client))
+async def test_site_of_other_contractor_is_not_found(
+    admin_client, other_contractor_client, write_site
+):
+    response = await write_site(other_contractor_client, await create_site(admin_client))
 
     assert response.status_code == 404
 
 
-async def test_each_contractor_has_its_own_codes(admin_client, other_admin_client):
+async def test_each_contractor_has_its_own_codes(admin_client, other_contractor_client):
     await create_site(admin_client, "JUB-02")
 
-    await create_site(other_admin_client, "jub-02")
+    await create_site(other_contractor_client, "jub-02")
 
-    assert await list_codes(other_admin_client) == ["jub-02"]
+    assert await list_codes(other_contractor_client) == ["jub-02"]
 
 
 async def test_each_change_writes_audit_entry(resources, admin_client):

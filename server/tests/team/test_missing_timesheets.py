@@ -136,8 +136,8 @@ async def test_approver_sees_assigned_users_only(factory, contractor, employee, 
     assert await list_missing_names(approver_client) == ["Imran Khan"]
 
 
-async def test_admin_sees_own_contractor_only(factory, employee, admin_client):
-    await factory.create_user(await factory.create_contractor(), created_at=JOIN_TIME)
+async def test_admin_sees_own_contractor_only(factory, employee, admin_client, other_contractor):
+    await factory.create_user(other_contractor, created_at=JOIN_TIME)
 
     assert await list_missing_names(admin_client) == ["Imran Khan"]
 

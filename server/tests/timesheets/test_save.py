@@ -4,8 +4,8 @@ import pytest
 from sqlalchemy import update
 
 from crewdesk.contractors.models import Contractor
-from tests.documents.transactions import wait_for_blocked_statement
 from tests.timesheets.api import build_entry, save_timesheet, submit_timesheet
+from tests.transactions import wait_for_blocked_connections
 
 
 async def test_first_save_creates_draft(employee_client):
@@ -170,7 +170,7 @@ async def test_first_save_waits_for_concurrent_week_start_day_change(employee_cl
     async with resources.session_factory.begin() as session:
         await session.execute(update(Contractor).values(week_start_day=1))
         save_task = asyncio.create_task(save_timesheet(employee_client))
-        await wait_for_blocked_statement(resources.engine)
+        await wait_for_blocked_connections(resources.engine, 1)
 
     response = await save_task
 

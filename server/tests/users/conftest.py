@@ -17,12 +17,6 @@ async def other_admin(factory, contractor):
 
 
 @pytest.fixture
-async def other_contractor_admin(factory):
-    other_contractor = await factory.create_contractor(name="Delta Works")
-    return await factory.create_user(other_contractor, role=Role.ADMIN, full_name="Sami Aziz")
-
-
-@pytest.fixture
 def create_delegation(factory):
     async def insert_delegation(approver, delegate, start_date="2027-01-10", end_date="2027-01-14"):
         delegation = Delegation(

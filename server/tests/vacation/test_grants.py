@@ -85,8 +85,10 @@ async def test_status_counts_enabled_users(factory, contractor, admin_client, em
     assert response.json() == {"year": 2028, "grantedUserCount": 3, "remainingUserCount": 1}
 
 
-async def test_early_grant_skips_other_contractors(factory, create_client, admin_client):
-    other_user = await factory.create_user(await factory.create_contractor())
+async def test_early_grant_skips_other_contractors(
+    factory, create_client, admin_client, other_contractor
+):
+    other_user = await factory.create_user(other_contractor)
 
     await grant_early(admin_client)
 

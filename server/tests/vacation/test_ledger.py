@@ -85,8 +85,10 @@ async def test_approver_cannot_adjust_balance(approver_client, employee):
     assert response.status_code == 403
 
 
-async def test_adjustment_for_another_contractor_is_not_found(admin_client, factory):
-    other_user = await factory.create_user(await factory.create_contractor())
+async def test_adjustment_for_another_contractor_is_not_found(
+    admin_client, factory, other_contractor
+):
+    other_user = await factory.create_user(other_contractor)
 
     response = await adjust_balance(admin_client, other_user)
 
