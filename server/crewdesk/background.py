@@ -31,6 +31,8 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     delete_expired_auth_records: timedelta(hours=1),
 }
 
+# A job takes two pooled connections. The two mail jobs can run long, and leave one slot free.
+MAX_CONCURRENT_JOB_COUNT = 3
 SHUTDOWN_TIMEOUT_SECONDS = 5
 
 logger = structlog.get_logger()
@@ -42,6 +44,7 @@ class JobRunner:
     def __init__(self, resources: Resources) -> None:
         self.resources = resources
         self.tasks: dict[Job, asyncio.Task[None]] = {}
+        self.semaphore = asyncio.Semaphore(MAX_CONCURRENT_JOB_COUNT)
 
     async def start_job(self, job: Job) -> None:
         if job not in self.tasks:
@@ -49,7 +52,8 @@ class JobRunner:
 
     async def execute_job(self, job: Job) -> None:
         try:
-            await run_job(self.resources, job)
+            async with self.semaphore:
+                await run_job(self.resources, job)
         except Exception:
             logger.exception("job_failed", job=job.__name__)
         finally:

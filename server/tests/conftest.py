@@ -134,7 +134,7 @@ def run_race(resources, employee):
 def statement_listener(resources):
     """A mock that is called once for each SQL statement."""
     listener = Mock()
-    event.listen(resources.engine.sync_engine, "after_cursor_execute", listener, named=True)
+    event.listen(resources.engine.sync_engine, "after_cursor_execute", listener)
     yield listener
     event.remove(resources.engine.sync_engine, "after_cursor_execute", listener)
 

@@ -5,7 +5,7 @@ from inspect import getmembers, iscoroutinefunction, signature
 from pkgutil import walk_packages
 
 import crewdesk
-from crewdesk.background import JOB_INTERVALS, run_scheduler
+from crewdesk.background import JOB_INTERVALS, JobRunner, run_scheduler
 
 JOB_INTERVAL = timedelta(hours=1)
 
@@ -33,6 +33,18 @@ async def test_immediate_shutdown_logs_nothing(resources, caplog):
         pass
 
     assert caplog.messages == []
+
+
+async def test_jobs_at_start_up_leave_most_of_the_pool_to_the_routes(resources, statement_listener):
+    connection_counts = []
+    pool = resources.engine.pool
+    statement_listener.side_effect = lambda *_: connection_counts.append(pool.checkedout())
+    runner = JobRunner(resources)
+
+    await asyncio.gather(*map(runner.start_job, JOB_INTERVALS))
+    await runner.stop_jobs()
+
+    assert max(connection_counts) <= 6
 
 
 async def test_failed_job_runs_again(resources):
