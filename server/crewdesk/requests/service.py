@@ -23,14 +23,13 @@ from crewdesk.users.models import User
 
 FIRST_REQUEST_NUMBER = 1001
 
+REQUESTS_WITH_OWNERS = (
+    select(ServiceRequest).join(ServiceRequest.owner).options(contains_eager(ServiceRequest.owner))
+)
+
 
 def select_visible_requests(actor: User) -> Select[ServiceRequest]:
-    return (
-        select(ServiceRequest)
-        .join(ServiceRequest.owner)
-        .options(contains_eager(ServiceRequest.owner))
-        .where(build_visibility_filter(actor))
-    )
+    return REQUESTS_WITH_OWNERS.where(build_visibility_filter(actor))
 
 
 async def get_visible_request(

@@ -3,7 +3,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Integer, ScalarSelect, Select, func, literal, select
+from sqlalchemy import Integer, ScalarSelect, Select, func, literal, select, type_coerce
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewdesk.core.calendar import validate_date_range
@@ -18,8 +18,9 @@ from crewdesk.users.models import Role, User, UserStatus
 
 
 def select_longest_vacation_length(contractor_id: UUID) -> ScalarSelect[int]:
+    day_count = type_coerce(ServiceRequest.end_date - ServiceRequest.start_date, Integer())
     return (
-        select(func.max(ServiceRequest.end_date - ServiceRequest.start_date, type_=Integer))
+        select(func.max(day_count))
         .where(
             ServiceRequest.contractor_id == contractor_id,
             ServiceRequest.type == inline_constant(RequestType.VACATION),
