@@ -35,7 +35,8 @@ def create_control_router(faults: list[Fault], mailer: InMemoryMailer) -> APIRou
 
     @router.delete("/faults")
     async def clear_faults() -> None:
-        faults.clear()
+        while faults:
+            faults.pop().release_delayed_calls()
 
     @router.put("/clock")
     async def set_clock(body: ClockBody) -> None:

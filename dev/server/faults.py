@@ -2,8 +2,10 @@
 
 import asyncio
 import re
+from contextlib import suppress
 from enum import StrEnum, auto
 
+from pydantic import PrivateAttr
 from starlette.responses import PlainTextResponse
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -27,6 +29,14 @@ class Fault(ApiModel):
     call_count: int | None = None
     delay_ms: int = 20_000
     status_code: int = 500
+    _cleared: asyncio.Event = PrivateAttr(default_factory=asyncio.Event)
+
+    async def delay_call(self) -> None:
+        with suppress(TimeoutError):
+            await asyncio.wait_for(self._cleared.wait(), self.delay_ms / 1000)
+
+    def release_delayed_calls(self) -> None:
+        self._cleared.set()
 
     def matches_call(self, scope: Scope) -> bool:
         return (
@@ -67,7 +77,7 @@ class FaultMiddleware:
 
         match fault.mode:
             case FaultMode.DELAY:
-                await asyncio.sleep(fault.delay_ms / 1000)
+                await fault.delay_call()
                 await self.app(scope, receive, send)
             case FaultMode.FAIL:
                 await PlainTextResponse("Injected fault", fault.status_code)(scope, receive, send)
