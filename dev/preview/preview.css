@@ -10,3 +10,8 @@ textarea {
   margin: 0 auto;
   overflow: hidden;
 }
+
+/* react-native-web ignores thumbColor on a switch that is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

@@ -50,7 +50,7 @@ module.exports = {
   approverPicker: {
     steps: [
       ...INVITE,
-      (app) => app.page.getByRole('button', { name: app.buildPattern('fields.approver') }).click(),
+      (app) => app.getControls(['button'], app.buildPattern('fields.approver')).click(),
     ],
   },
   import: { steps: ['tabs.Users', 'imports.action'] },

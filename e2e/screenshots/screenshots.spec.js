@@ -1,9 +1,9 @@
-const { expect, test } = require('../support/fixtures');
 const adminScenes = require('./adminScenes');
 const approverScenes = require('./approverScenes');
 const employeeScenes = require('./employeeScenes');
 const signedOutScenes = require('./signedOutScenes');
 const { SEEDED_LOGINS } = require('./steps');
+const { expect, test } = require('../support/fixtures');
 
 /**
  * A scene is `{ name: { steps, states } }`. A step is a label to tap or a function of the app.

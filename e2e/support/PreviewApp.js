@@ -31,17 +31,20 @@ class PreviewApp {
     return this.page.getByText(this.buildPattern(label)).filter({ visible: true }).first();
   }
 
-  /** Taps the controls in order. A `tabs.` key is a tab. */
+  getControls(roles, name) {
+    const locators = roles.map((role) => this.getSurface().getByRole(role, { name }));
+    return locators.reduce((union, locator) => union.or(locator));
+  }
+
+  /** Taps the controls in order, preferring a whole name to a part of one. */
   async tapControls(...labels) {
     for (const label of labels) {
       const roles = label.startsWith('tabs.') ? ['tab'] : CONTROL_ROLES;
-      const locators = roles.map((role) =>
-        this.getSurface().getByRole(role, { name: this.buildPattern(label) }),
-      );
-      await locators
-        .reduce((union, locator) => union.or(locator))
-        .first()
-        .click();
+      const pattern = this.buildPattern(label);
+      const matches = this.getControls(roles, pattern);
+      const exactMatches = this.getControls(roles, new RegExp(`^(${pattern.source})$`));
+      await matches.first().waitFor();
+      await ((await exactMatches.count()) > 0 ? exactMatches : matches).first().click();
     }
   }
 

@@ -1,8 +1,8 @@
 const { test: baseTest } = require('@playwright/test');
 
+const { PreviewApp } = require('./PreviewApp');
 const { createStandInClient } = require('../../dev/testing/standInClient');
 const { START_TIME, startStandInServer } = require('../../dev/testing/standInServer');
-const { PreviewApp } = require('./PreviewApp');
 
 const test = baseTest.extend({
   isSeeded: [false, { option: true, scope: 'worker' }],

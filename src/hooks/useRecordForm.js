@@ -1,8 +1,8 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormSubmit } from './useFormSubmit';
 import { useLeaveGuard } from './useLeaveGuard';
+import { useOnChange } from './useOnChange';
 import { useScreenForm } from './useScreenForm';
 import { showSuccessToast } from '../store/toastStore';
 
@@ -25,15 +25,7 @@ export function useRecordForm({
   const { t } = useTranslation();
   const form = useScreenForm(schema, defaultValues);
   const guard = useLeaveGuard(form);
-  const loadedVersionRef = useRef(version);
-
-  const reloadValues = useEffectEvent(() =>
-    form.reset(defaultValues, { keepDirtyValues: true, keepDirty: true }),
-  );
-  useEffect(() => {
-    if (loadedVersionRef.current !== version) reloadValues();
-    loadedVersionRef.current = version;
-  }, [version]);
+  useOnChange(version, () => form.reset(defaultValues, { keepDirtyValues: true, keepDirty: true }));
 
   const [saveForm, isSaving] = useFormSubmit(form, async (values) => {
     const result = await saveRecord({ ...values, version });

@@ -42,3 +42,9 @@ export function useScreenForm(schema, defaultValues) {
 
   return form;
 }
+
+/** Tells whether the user has worked in the form of this screen. */
+export function useHasFormSnapshot() {
+  const { key } = useRoute();
+  return useDraftStore((state) => key in state.formSnapshots);
+}

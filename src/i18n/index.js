@@ -9,18 +9,32 @@ import en from './languages/en.json';
 
 const resources = { en: { translation: en }, ar: { translation: ar } };
 
+const RTL_LETTER_PATTERN = /[\u0590-\u08FF]/;
+
 export const LANGUAGES = Object.keys(resources);
 export const DEFAULT_LANGUAGE = 'en';
 
 export const i18n = createInstance();
 
+// Every text asks for the direction, and i18n.dir() parses the language tag on each call.
+let direction = 'ltr';
+i18n.on('languageChanged', () => {
+  direction = i18n.dir();
+});
+
 export function isRtl() {
-  return i18n.dir() === 'rtl';
+  return direction === 'rtl';
 }
 
-/** Keeps a value such as a Latin site code from reordering the right-to-left text around it. */
+/** Keeps a Latin code in an Arabic line, or an Arabic name in an English one, from reordering it. */
 export function isolateText(text) {
-  return isRtl() ? `\u2068${text}\u2069` : String(text);
+  return isRtl() || RTL_LETTER_PATTERN.test(text) ? `\u2068${text}\u2069` : String(text);
+}
+
+/** Isolates a whole line, such as a comment, that is not written in the direction of the app. */
+export function isolateForeignText(text) {
+  const isForeign = RTL_LETTER_PATTERN.test(text) !== isRtl() && !text.includes('\u2068');
+  return isForeign ? isolateText(text) : text;
 }
 
 i18n.use(initReactI18next).init({

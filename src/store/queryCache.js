@@ -90,8 +90,9 @@ export function serializeQueryCache(persistedClient) {
   const queries = [];
   let characterCount = 0;
   for (const query of newestQueries) {
-    characterCount += JSON.stringify(query).length;
-    if (characterCount > MAX_STORED_CHARACTER_COUNT) break;
+    const queryLength = JSON.stringify(query).length;
+    if (characterCount + queryLength > MAX_STORED_CHARACTER_COUNT) continue;
+    characterCount += queryLength;
     queries.push(query);
   }
   return JSON.stringify({ ...persistedClient, clientState: { queries, mutations: [] } });

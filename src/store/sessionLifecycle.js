@@ -1,4 +1,6 @@
 /** Starts, restores and ends the session, and keeps device storage in step with it. */
+import isEqual from 'fast-deep-equal';
+
 import { closeDraftStore, openDraftStore } from './draftStore';
 import { getSignedInUserId, useSessionStore } from './sessionStore';
 import { dismissToast } from './toastStore';
@@ -32,6 +34,7 @@ export function hasInactivityExpired(lastTouchAt) {
 }
 
 export async function saveAccount(account) {
+  if (isEqual(account, useSessionStore.getState().account)) return;
   useSessionStore.setState({ account });
   await createUserStorage(account.id).setItem('account', JSON.stringify(account));
 }

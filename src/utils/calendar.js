@@ -22,9 +22,17 @@ export function convertFromLocalDate(localDate) {
   return moment(localDate).format(DATE_FORMAT);
 }
 
+// Creating an Intl formatter is slow in Hermes, and list rows ask for today's date.
+const dateFormatsByTimeZone = {};
+
 export function getToday(timeZone) {
-  const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' };
-  return moment(new Date().toLocaleDateString('en-US', options), 'MM/DD/YYYY').format(DATE_FORMAT);
+  dateFormatsByTimeZone[timeZone] ??= new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+  });
+  return moment(dateFormatsByTimeZone[timeZone].format(new Date()), 'M/D/YYYY').format(DATE_FORMAT);
 }
 
 export function addDays(date, dayCount) {

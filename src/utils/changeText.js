@@ -21,10 +21,10 @@ export function formatFieldValue(field, value) {
   return (FORMATTERS_BY_FIELD[field] ?? String)(value);
 }
 
-/** "Role: from Employee to Approver", or "Role: Employee" when there was no earlier value. */
+/** "from Employee to Approver", or "Employee" when there was no earlier value. */
 export function describeChange({ field, before, after }) {
-  return t(before === null ? 'audit.valueSet' : 'audit.valueChanged', {
-    field: t(`fields.${field}`),
+  if (before === null) return formatFieldValue(field, after);
+  return t('audit.valueChanged', {
     before: formatFieldValue(field, before),
     after: formatFieldValue(field, after),
   });

@@ -12,14 +12,17 @@ export function getShortWeekdayName(weekdayIndex) {
   return t(`calendar.shortWeekdays.${weekdayIndex}`);
 }
 
-/** "7 Feb", with the year when it is not the current one. */
-export function formatShortDate(date) {
-  const day = parseCalendarDate(date);
-  const pattern = day.isSame(moment(), 'year') ? 'calendar.dayMonth' : 'calendar.dayMonthYear';
+function formatDay(day, impliedYear) {
+  const pattern = day.year() === impliedYear ? 'calendar.dayMonth' : 'calendar.dayMonthYear';
   const month = t(`calendar.shortMonths.${day.month()}`);
   // Isolating the parts would leave the date without a strong direction of its own.
   const interpolation = { escapeValue: false };
   return t(pattern, { day: day.date(), month, year: day.year(), interpolation });
+}
+
+/** "7 Feb", with the year when it is not the current one. */
+export function formatShortDate(date) {
+  return formatDay(parseCalendarDate(date), moment().year());
 }
 
 /** "Sun, 7 Feb" */
@@ -32,10 +35,9 @@ export function formatCalendarDate(date) {
 export function formatDateRange(startDate, endDate) {
   if (startDate === endDate) return formatShortDate(startDate);
   const startDay = parseCalendarDate(startDate);
-  if (startDay.isSame(parseCalendarDate(endDate), 'month')) {
-    return `${startDay.date()}–${formatShortDate(endDate)}`;
-  }
-  return `${formatShortDate(startDate)} – ${formatShortDate(endDate)}`;
+  const endDay = parseCalendarDate(endDate);
+  if (startDay.isSame(endDay, 'month')) return `${startDay.date()}–${formatShortDate(endDate)}`;
+  return `${formatDay(startDay, endDay.year())} – ${formatShortDate(endDate)}`;
 }
 
 export function formatWeek(weekStart) {

@@ -44,12 +44,12 @@ export function buildWeekContent({ entries }) {
   };
 }
 
-function buildBlankEntry({ date, approvedOvertimeHours, assignedSiteCode }) {
+function buildBlankEntry({ date, approvedOvertimeHours }) {
   return {
     date,
     regularHours: 0,
     overtimeReferenceHours: approvedOvertimeHours,
-    siteCode: assignedSiteCode ?? '',
+    siteCode: '',
     note: '',
   };
 }
@@ -57,13 +57,14 @@ function buildBlankEntry({ date, approvedOvertimeHours, assignedSiteCode }) {
 /** Starts from the queued draft, or else the saved timesheet, or else the facts of each day. */
 export function buildWeekFormValues({ timesheet, days }, draft) {
   const savedEntries = draft?.content.entries ?? timesheet?.entries ?? days.map(buildBlankEntry);
-  const entries = savedEntries.map((entry) => ({
+  const entries = savedEntries.map((entry, index) => ({
     ...entry,
+    siteCode: entry.siteCode || (days[index].assignedSiteCode ?? ''),
     regularHours: String(entry.regularHours),
     overtimeReferenceHours: String(entry.overtimeReferenceHours),
   }));
   const version = draft ? draft.baseVersion : (timesheet?.version ?? null);
-  return { entries, base: { version, content: buildWeekContent({ entries }) } };
+  return { entries, base: { version, content: { entries: savedEntries } } };
 }
 
 export function listWeekDraftFields({ entries }) {

@@ -22,8 +22,11 @@ function describeNotification({ kind, params }, t) {
     return {
       icon: FileClockIcon,
       tone: 'warning',
-      title: t('documents.expiresOn', { date: formatShortDate(params.expiryDate) }),
-      subtitle: joinParts(t(`documentTypes.${params.docType}`), params.personName),
+      title: t('notifications.documentExpiring', {
+        type: t(`documentTypes.${params.docType}`),
+        date: formatShortDate(params.expiryDate),
+      }),
+      subtitle: params.personName,
     };
   }
   return {

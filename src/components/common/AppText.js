@@ -1,6 +1,6 @@
 import { Text } from 'react-native';
 
-import { isRtl } from '../../i18n';
+import { isolateForeignText, isRtl } from '../../i18n';
 import { colors, tones } from '../../theme/tokens';
 import { typography } from '../../theme/typography';
 
@@ -23,7 +23,7 @@ export function AppText({
   return (
     <Text {...props} style={[typography[variant], textStyle, style]}>
       {isRtl() && RIGHT_TO_LEFT_MARK}
-      {children}
+      {typeof children === 'string' ? isolateForeignText(children) : children}
     </Text>
   );
 }

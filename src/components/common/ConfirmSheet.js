@@ -51,6 +51,7 @@ export function ConfirmSheet({
           label={confirmLabel}
           variant={variant}
           requiresConnection={requiresConnection}
+          disabled={clientError !== null}
           isLoading={isPending}
           onPress={confirmAction}
           onCancel={onClose}

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Caption } from './AppText';
 import { RowGroup } from './Card';
-import { isolateText } from '../../i18n';
 import { spacing } from '../../theme/tokens';
 
 export function FactRow({ label, value }) {
@@ -10,7 +9,7 @@ export function FactRow({ label, value }) {
     <View accessible style={styles.row}>
       <Caption>{label}</Caption>
       <AppText variant="bodyMedium" style={styles.value}>
-        {isolateText(value)}
+        {value}
       </AppText>
     </View>
   );

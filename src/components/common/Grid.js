@@ -5,7 +5,7 @@ import { useTextWidth } from '../../hooks/useTextWidth';
 import { spacing } from '../../theme/tokens';
 
 /** Equal columns, fewer of them when the window or the font scale leaves too little room. */
-export function Grid({ columnCount, minColumnWidth, gap = spacing.sm, children }) {
+export function Grid({ columnCount, minColumnWidth, children }) {
   const fittingColumnCount = Math.floor(useTextWidth() / minColumnWidth);
   const rowLength = Math.max(1, Math.min(columnCount, fittingColumnCount));
   const cells = Children.toArray(children);
@@ -14,9 +14,9 @@ export function Grid({ columnCount, minColumnWidth, gap = spacing.sm, children }
   );
 
   return (
-    <View style={{ gap }}>
+    <View style={styles.grid}>
       {rows.map((row) => (
-        <View key={row[0].key} style={[styles.row, { gap }]}>
+        <View key={row[0].key} style={styles.row}>
           {row.map((cell) => (
             <View key={cell.key} style={styles.cell}>
               {cell}
@@ -28,4 +28,8 @@ export function Grid({ columnCount, minColumnWidth, gap = spacing.sm, children }
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row' }, cell: { flex: 1 } });
+const styles = StyleSheet.create({
+  grid: { gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  cell: { flex: 1 },
+});

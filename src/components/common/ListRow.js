@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, Caption } from './AppText';
 import { Chevron, IconCircle } from './Icon';
@@ -6,8 +6,21 @@ import { Touchable } from './Touchable';
 import { useTextWidth } from '../../hooks/useTextWidth';
 import { sizes, spacing } from '../../theme/tokens';
 
-// Below this text width, a badge beside the title would leave the title no room.
-const MIN_BADGE_ROW_WIDTH = 300;
+const MIN_WIDTH_FOR_END_BADGE = 360;
+const MIN_TITLE_WIDTH = 112;
+
+/** The badge drops under a title that leaves it no room. */
+function TitleLine({ title, variant, badge }) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.titleLine}>
+      <AppText variant={variant} style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+        {title}
+      </AppText>
+      {badge}
+    </View>
+  );
+}
 
 /**
  * One row of a list or a RowGroup. `icon` is shorthand for a leading IconCircle.
@@ -22,23 +35,24 @@ export function ListRow({
   tone,
   leading,
   badge,
+  hasLongSubtitle,
   trailing,
   action,
   onPress,
   children,
   ...pressableProps
 }) {
-  const isBadgeStacked = useTextWidth() < MIN_BADGE_ROW_WIDTH;
+  // In the title's line, the badge leaves the subtitle the whole width of the row.
+  const isBadgeInTitle = useTextWidth() < MIN_WIDTH_FOR_END_BADGE || hasLongSubtitle;
   const content = (
     <>
       {icon ? <IconCircle icon={icon} tone={tone} /> : leading}
       <View style={styles.text}>
-        <AppText variant={titleVariant}>{title}</AppText>
+        <TitleLine title={title} variant={titleVariant} badge={isBadgeInTitle && badge} />
         {subtitle ? <Caption>{subtitle}</Caption> : null}
         {children}
-        {isBadgeStacked && <View style={styles.stackedBadge}>{badge}</View>}
       </View>
-      {!isBadgeStacked && badge}
+      {!isBadgeInTitle && badge}
       {trailing}
       {onPress && !badge && !action && trailing === undefined && <Chevron />}
     </>
@@ -71,5 +85,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.ms,
   },
   text: { flex: 1 },
-  stackedBadge: { alignItems: 'flex-start' },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

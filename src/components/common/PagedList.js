@@ -30,9 +30,9 @@ function NextPageStatus({ query }) {
   );
 }
 
-function EmptyState({ search, empty }) {
+function EmptyState({ search, empty, refreshControl }) {
   const { t } = useTranslation();
-  if (!search) return <StateView {...empty} />;
+  if (!search) return <StateView {...empty} refreshControl={refreshControl} />;
   return (
     <StateView
       icon={SearchXIcon}
@@ -66,6 +66,9 @@ export function PagedList({
   const paddingBottom = FLOATING_BUTTON_CLEARANCE + useBottomInset();
   const hasOnlyDrafts = query.data === undefined && items.length > 0;
   if (!hasVisibleData(query) && !hasOnlyDrafts) return <QueryFallback query={query} />;
+  if (items.length === 0 && !header) {
+    return <EmptyState search={search} empty={empty} refreshControl={refreshControl} />;
+  }
 
   function renderItem({ item, index }) {
     const groupTitle = getGroupTitle(item);
@@ -111,11 +114,7 @@ export function PagedList({
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ ...styles.content, paddingBottom }}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-      ListEmptyComponent={
-        <View style={!header && styles.empty}>
-          <EmptyState search={search} empty={empty} />
-        </View>
-      }
+      ListEmptyComponent={<EmptyState search={search} empty={empty} />}
       ListFooterComponent={
         <View style={styles.footer}>
           {(query.hasNextPage || hasOnlyDrafts) && <NextPageStatus query={query} />}
@@ -128,7 +127,6 @@ export function PagedList({
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.ms, paddingHorizontal: spacing.md },
   header: { gap: spacing.ms, paddingTop: spacing.xs, paddingBottom: spacing.ms },
-  empty: { paddingTop: 72 },
   footer: { paddingTop: spacing.ms },
   groupTitle: { paddingTop: spacing.xs, paddingBottom: spacing.ms },
   laterGroupTitle: { paddingTop: spacing.md },

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,15 +14,7 @@ import { colors, radii, spacing } from '../../theme/tokens';
  * A bottom sheet that is open while it is mounted. `actions` stay above the keyboard.
  * `hasList` gives it full height and leaves scrolling to the list inside it.
  */
-export function Sheet({
-  title,
-  message,
-  actions,
-  hasList,
-  closesOnBackdrop = true,
-  onClose,
-  children,
-}) {
+export function Sheet({ title, message, actions, hasList, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
@@ -42,7 +34,7 @@ export function Sheet({
         <Pressable
           aria-hidden
           focusable={false}
-          onPress={closesOnBackdrop ? onClose : Keyboard.dismiss}
+          onPress={onClose}
           style={{ flexGrow: hasList ? 0 : 1, height: insets.top + spacing.xl }}
         />
         <View
@@ -77,7 +69,7 @@ export function Sheet({
           {actions && <View style={styles.actions}>{actions}</View>}
         </View>
       </KeyboardAvoidingView>
-      <ToastHost />
+      <ToastHost isAtTop />
     </Modal>
   );
 }

@@ -8,9 +8,13 @@ import { colors, spacing } from '../../theme/tokens';
 const ICON_CIRCLE_SIZE = 96;
 
 /** An empty or failed state. `action` holds the props of the Button that leads out of it. */
-export function StateView({ icon, tone = 'primary', title, message, action }) {
+export function StateView({ icon, tone = 'primary', title, message, action, refreshControl }) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.state}>
+    <ScrollView
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.state}
+    >
       <IconCircle icon={icon} tone={tone} size={ICON_CIRCLE_SIZE} />
       <AppText variant="title" role="heading" isCentered style={styles.title}>
         {title}

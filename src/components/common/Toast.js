@@ -1,6 +1,7 @@
 import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
@@ -14,6 +15,8 @@ import { CircleAlertIcon, CircleCheckIcon, XIcon } from '../../theme/icons';
 import { colors, radii, shadows, sizes, spacing } from '../../theme/tokens';
 
 const DURATIONS_MS = { success: 3000, error: 7000 };
+// The tab bar and the floating button above it.
+const BOTTOM_CONTROLS_HEIGHT = 144;
 
 /** Announces each toast, plays its haptic and times it out. A toast with Retry stays. */
 export function useToastEffects() {
@@ -30,10 +33,15 @@ export function useToastEffects() {
 }
 
 /** Shows the toast. A native modal covers the app's host, so each Sheet mounts one of its own. */
-export function ToastHost() {
+export function ToastHost({ isAtTop }) {
   const { t } = useTranslation();
   const hostId = useId();
-  const top = useSafeAreaInsets().top + sizes.header + spacing.sm;
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const position =
+    isAtTop || isKeyboardVisible
+      ? { top: insets.top + spacing.sm }
+      : { bottom: insets.bottom + BOTTOM_CONTROLS_HEIGHT };
   const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
 
   useEffect(() => {
@@ -45,7 +53,10 @@ export function ToastHost() {
   if (!toast) return null;
   const isError = toast.kind === 'error';
   return (
-    <View role="alert" style={[styles.toast, { top, pointerEvents: isError ? 'auto' : 'none' }]}>
+    <View
+      role="alert"
+      style={[styles.toast, position, { pointerEvents: isError ? 'auto' : 'none' }]}
+    >
       <Icon icon={isError ? CircleAlertIcon : CircleCheckIcon} color={colors.textInverse} />
       <AppText variant="captionMedium" color={colors.textInverse} style={styles.message}>
         {toast.message}

@@ -22,6 +22,7 @@ export function QueueRow({ item, selection }) {
   const navigation = useNavigation();
   const rowProps = {
     subtitle: describeItem(item),
+    hasLongSubtitle: true,
     badge: <WaitTime since={item.decidedAt ?? item.submittedAt} />,
     children: item.flags?.map((flag) => (
       <ToneLabel key={flag} tone="warning">

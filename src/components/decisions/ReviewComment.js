@@ -5,11 +5,16 @@ import { Notice } from '../common/Notice';
 
 const EXPLAINED_ACTIONS = ['return', 'reject', 'cancel'];
 
-/** The comment of the latest action, if that action went against the owner. */
+/** The latest history entry, if its action went against the owner. */
+export function findReviewEntry(history) {
+  const entry = history.at(-1);
+  return EXPLAINED_ACTIONS.includes(entry?.action) ? entry : null;
+}
+
 export function ReviewComment({ history = [] }) {
   const { t } = useTranslation();
-  const entry = history.at(-1);
-  if (!EXPLAINED_ACTIONS.includes(entry?.action)) return null;
+  const entry = findReviewEntry(history);
+  if (!entry) return null;
 
   return (
     <Notice

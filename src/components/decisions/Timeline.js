@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { findReviewEntry } from './ReviewComment';
 import { useAccount } from '../../hooks/account';
 import { ACTION_APPEARANCES } from '../../theme/appearances';
 import { colors, spacing } from '../../theme/tokens';
@@ -12,7 +13,7 @@ import { Section } from '../common/Section';
 
 const MARKER_SIZE = 32;
 
-function TimelineEntry({ entry, isLast }) {
+function TimelineEntry({ entry, isLast, hidesComment }) {
   const { t } = useTranslation();
   const context = entry.actorId === useAccount().id ? 'own' : undefined;
 
@@ -27,7 +28,9 @@ function TimelineEntry({ entry, isLast }) {
           {t(`history.${entry.action}`, { name: entry.actor.fullName, context })}
         </AppText>
         <Caption>{formatTimestamp(entry.at)}</Caption>
-        {entry.comment ? <Caption color={colors.text}>{entry.comment}</Caption> : null}
+        {entry.comment && !hidesComment ? (
+          <Caption color={colors.text}>{entry.comment}</Caption>
+        ) : null}
       </View>
     </View>
   );
@@ -41,7 +44,12 @@ export function Timeline({ history }) {
     <Section title={t('history.title')}>
       <Card style={styles.card}>
         {[...history].reverse().map((entry) => (
-          <TimelineEntry key={entry.id} entry={entry} isLast={entry === history[0]} />
+          <TimelineEntry
+            key={entry.id}
+            entry={entry}
+            isLast={entry === history[0]}
+            hidesComment={entry === findReviewEntry(history)}
+          />
         ))}
       </Card>
     </Section>

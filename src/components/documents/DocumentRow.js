@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../hooks/account';
-import { isolateText } from '../../i18n';
 import { FileTextIcon, ImageIcon } from '../../theme/icons';
 import { countDaysBetween } from '../../utils/calendar';
 import { formatShortDate } from '../../utils/dateFormat';
@@ -36,7 +35,7 @@ export function DocumentRow({ document, ...rowProps }) {
   return (
     <ListRow
       leading={<FileIcon mimeType={document.mimeType} />}
-      title={isolateText(document.fileName)}
+      title={document.fileName}
       subtitle={joinParts(format, formatByteCount(document.sizeBytes), document.dependentName)}
       onPress={() =>
         navigation.navigate('DocumentViewer', {

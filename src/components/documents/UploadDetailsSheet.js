@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { useValidatedForm } from '../../hooks/useScreenForm';
-import { isolateText } from '../../i18n';
 import { UploadIcon } from '../../theme/icons';
 import { requiredChoiceSchema } from '../../utils/fieldSchemas';
 import { buildOptions } from '../../utils/options';
@@ -21,7 +20,7 @@ export function UploadDetailsSheet({ file, defaultDocType = 'other', onSubmit, o
     <FormSheet
       form={form}
       title={t('documents.detailsTitle')}
-      message={isolateText(file.name)}
+      message={file.name}
       submitButton={{ label: t('documents.upload'), icon: UploadIcon }}
       onSubmit={onSubmit}
       onClose={onClose}

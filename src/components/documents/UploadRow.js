@@ -1,16 +1,16 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { FileIcon } from './DocumentRow';
 import { useUploadDocumentMutation } from '../../hooks/documents';
-import { isolateText } from '../../i18n';
 import { describeError } from '../../i18n/errorMessages';
 import { XIcon } from '../../theme/icons';
-import { colors } from '../../theme/tokens';
+import { colors, spacing } from '../../theme/tokens';
+import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { ProgressBar } from '../common/ProgressBar';
-import { TextButton } from '../common/TextButton';
 import { InlineError } from '../forms/FieldFrame';
 
 /** Uploads one file while it is mounted, with its progress, Retry and a button that cancels. */
@@ -40,12 +40,7 @@ export function UploadRow({ upload: { file, fields }, onUploaded, onRemove }) {
   return (
     <ListRow
       leading={<FileIcon mimeType={file.mimeType} />}
-      title={isolateText(file.name)}
-      trailing={
-        error?.isTransient && (
-          <TextButton label={t('common.retry')} requiresConnection onPress={retryUpload} />
-        )
-      }
+      title={file.name}
       action={
         <IconButton
           icon={XIcon}
@@ -60,6 +55,18 @@ export function UploadRow({ upload: { file, fields }, onUploaded, onRemove }) {
       ) : (
         <ProgressBar ratio={ratio} label={t('documents.uploading')} />
       )}
+      {error?.isTransient && (
+        <Button
+          label={t('common.retry')}
+          variant="secondary"
+          isCompact
+          requiresConnection
+          onPress={retryUpload}
+          style={styles.retry}
+        />
+      )}
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ retry: { alignSelf: 'flex-start', marginTop: spacing.sm } });

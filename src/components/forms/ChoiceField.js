@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { FieldFrame } from './FieldFrame';
 import { buildBoxStyle } from './TextBox';
-import { colors, spacing } from '../../theme/tokens';
+import { colors } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
-import { Grid } from '../common/Grid';
+import { ButtonRow } from '../common/ButtonRow';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
@@ -24,12 +24,7 @@ function ChoiceCard({ label, icon, isSelected, isInvalid, onPress }) {
       ]}
     >
       {icon && <Icon icon={icon} color={isSelected ? color : colors.textMuted} />}
-      <AppText
-        variant={isSelected ? 'label' : 'captionMedium'}
-        color={color}
-        isCentered
-        style={styles.label}
-      >
+      <AppText variant="label" color={color} isCentered style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -51,7 +46,7 @@ export function ChoiceField({ name, label, hint, options, onPicked }) {
   return (
     <FieldFrame label={label} hint={hint} error={error} focusRef={ref}>
       <View role="radiogroup" aria-label={label}>
-        <Grid columnCount={options.length} minColumnWidth={115}>
+        <ButtonRow>
           {options.map((option) => (
             <ChoiceCard
               key={option.value}
@@ -62,14 +57,14 @@ export function ChoiceField({ name, label, hint, options, onPicked }) {
               onPress={() => pickValue(option.value)}
             />
           ))}
-        </Grid>
+        </ButtonRow>
       </View>
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'center', gap: 6, paddingHorizontal: spacing.xs },
+  card: { flexGrow: 1, justifyContent: 'center', gap: 6, paddingHorizontal: 6 },
   selectedCard: { backgroundColor: colors.primaryTint },
   label: { flexShrink: 1 },
 });

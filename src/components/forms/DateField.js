@@ -46,17 +46,11 @@ export function DateRangeField({ startName, endName }) {
 
   return (
     <FieldPair names={[startName, endName]}>
-      <DateField
-        name={startName}
-        label={t(`fields.${startName}`)}
-        hidesError
-        onPicked={adjustEndDate}
-      />
+      <DateField name={startName} label={t(`fields.${startName}`)} onPicked={adjustEndDate} />
       <DateField
         name={endName}
         label={t(`fields.${endName}`)}
         minimumDate={startDate}
-        hidesError
         onPicked={() => clearErrors(startName)}
       />
     </FieldPair>

@@ -1,4 +1,4 @@
-import { useContext, useImperativeHandle, useRef } from 'react';
+import { createContext, useContext, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -7,6 +7,9 @@ import { colors, sizes, spacing } from '../../theme/tokens';
 import { AppText, Caption } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { ScrollIntoViewContext } from '../common/ScrollBody';
+
+/** True inside a FieldPair, which shows the errors of its fields itself. */
+export const IsPairedContext = createContext(false);
 
 export function InlineError({ message }) {
   useAnnouncement(message);
@@ -26,6 +29,7 @@ export function InlineError({ message }) {
  * through its ref; a control without a text cursor passes it as `focusRef`, and is scrolled to.
  */
 export function FieldFrame({ label, labelDetail, hint, error, focusRef, children }) {
+  const isPaired = useContext(IsPairedContext);
   const frameRef = useRef(null);
   const scrollIntoView = useContext(ScrollIntoViewContext);
   useImperativeHandle(focusRef, () => ({ focus: () => scrollIntoView?.(frameRef.current) }));
@@ -42,7 +46,7 @@ export function FieldFrame({ label, labelDetail, hint, error, focusRef, children
       ) : null}
       {children}
       {hint && !error ? <Caption>{hint}</Caption> : null}
-      <InlineError message={error?.message} />
+      {!isPaired && <InlineError message={error?.message} />}
     </View>
   );
 }

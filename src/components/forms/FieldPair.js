@@ -1,17 +1,31 @@
 import { useFormState } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
-import { FieldFrame } from './FieldFrame';
+import { FieldFrame, IsPairedContext } from './FieldFrame';
+import { useTextWidth } from '../../hooks/useTextWidth';
 import { spacing } from '../../theme/tokens';
-import { Grid } from '../common/Grid';
 
-/** Two fields side by side. They hide their errors, which show here at full width. */
-export function FieldPair({ names, children }) {
+const MIN_WIDTH_FOR_PAIR = 340;
+
+/** Two fields side by side above one full-width error, or one under the other if space is short. */
+export function FieldPair({ names, children: [firstField, secondField] }) {
   const { errors } = useFormState({ name: names });
+  const isPaired = useTextWidth() >= MIN_WIDTH_FOR_PAIR;
+
   return (
-    <FieldFrame error={errors[names[0]] ?? errors[names[1]]}>
-      <Grid columnCount={2} minColumnWidth={170} gap={spacing.ms}>
-        {children}
-      </Grid>
+    <FieldFrame error={isPaired ? (errors[names[0]] ?? errors[names[1]]) : undefined}>
+      <IsPairedContext value={isPaired}>
+        <View style={isPaired ? styles.row : styles.column}>
+          <View style={isPaired && styles.cell}>{firstField}</View>
+          <View style={isPaired && styles.cell}>{secondField}</View>
+        </View>
+      </IsPairedContext>
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.ms },
+  column: { gap: spacing.md },
+  cell: { flex: 1 },
+});

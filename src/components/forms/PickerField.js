@@ -17,7 +17,6 @@ import { Touchable } from '../common/Touchable';
  * @param {object} props
  * @param {(value: unknown) => string} props.formatValue
  * @param {(picker: { title, value, onPick, onClose }) => import('react').ReactNode} props.renderPicker
- * @param {boolean} [props.hidesError] The parent shows the error, where it has more room.
  */
 export function PickerField({
   name,
@@ -27,7 +26,6 @@ export function PickerField({
   placeholder,
   isOptional,
   disabled,
-  hidesError,
   formatValue,
   renderPicker,
   onPicked,
@@ -57,7 +55,7 @@ export function PickerField({
       label={label}
       labelDetail={isOptional && t('common.optional')}
       hint={hint}
-      error={hidesError ? undefined : error}
+      error={error}
       focusRef={ref}
     >
       <Touchable

@@ -14,6 +14,7 @@ export function SwitchRow({ value, disabled, onChange, ...rowProps }) {
       {...rowProps}
       trailing={
         <Switch
+          accessible
           aria-label={rowProps.title}
           value={value}
           disabled={disabled}

@@ -9,7 +9,7 @@ import { colors } from '../../theme/tokens';
 import { IconButton } from '../common/IconButton';
 
 /** A text input of the enclosing form. The return key moves to `nextField`, if there is one. */
-export function TextField({ name, label, hint, isOptional, hidesError, nextField, ...inputProps }) {
+export function TextField({ name, label, hint, isOptional, nextField, ...inputProps }) {
   const { t } = useTranslation();
   const { setFocus } = useFormContext();
   const {
@@ -27,7 +27,7 @@ export function TextField({ name, label, hint, isOptional, hidesError, nextField
       label={label}
       labelDetail={isOptional && t('common.optional')}
       hint={hint}
-      error={hidesError ? undefined : error}
+      error={error}
     >
       <TextBox
         ref={ref}

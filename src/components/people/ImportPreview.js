@@ -5,7 +5,6 @@ import { ChangeList } from './ChangeList';
 import { PersonRow } from './PersonRow';
 import { useApplyImportMutation, useImportPreviewQuery } from '../../hooks/imports';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { isolateText } from '../../i18n';
 import { describeError } from '../../i18n/errorMessages';
 import { showSuccessToast } from '../../store/toastStore';
 import { CircleCheckIcon, FileSpreadsheetIcon, TriangleAlertIcon } from '../../theme/icons';
@@ -81,7 +80,7 @@ function PreviewSummary({ file, preview }) {
     <RowGroup>
       <ListRow
         icon={FileSpreadsheetIcon}
-        title={isolateText(file.name)}
+        title={file.name}
         subtitle={
           preview.ignoredColumns.length > 0 &&
           t('imports.ignoredColumns', { names: joinNames(preview.ignoredColumns) })

@@ -89,7 +89,13 @@ export function MonthGrid({ month, selectedDate, getCount, onSelect }) {
     <Card style={styles.grid}>
       <View aria-hidden style={styles.week}>
         {weeks[0].map((date) => (
-          <Caption key={date} isCentered maxFontSizeMultiplier={1.1} style={styles.cell}>
+          <Caption
+            key={date}
+            variant="tab"
+            isCentered
+            maxFontSizeMultiplier={1.1}
+            style={styles.cell}
+          >
             {t(`calendar.narrowWeekdays.${getWeekdayIndex(date)}`)}
           </Caption>
         ))}

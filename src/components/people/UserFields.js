@@ -36,9 +36,8 @@ export function UserFields({ userId, children }) {
           autoCapitalize="characters"
           autoCorrect={false}
           nextField="yearlyEntitlement"
-          hidesError
         />
-        <DecimalField name="yearlyEntitlement" label={t('fields.yearlyEntitlement')} hidesError />
+        <DecimalField name="yearlyEntitlement" label={t('fields.yearlyEntitlement')} />
       </FieldPair>
       <ChoiceField
         name="role"

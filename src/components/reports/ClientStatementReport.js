@@ -57,7 +57,7 @@ export function ClientStatementReport({ month }) {
             query={query}
             items={summary.sites}
             header={
-              <FigureCard>
+              <FigureCard minColumnWidth={125}>
                 {TOTAL_NAMES.map((name) => (
                   <Figure key={name} value={summary[name]} label={t(`reports.totals.${name}`)} />
                 ))}

@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeleteRequestMutation, useRequestActionMutation } from '../../hooks/requests';
 import { useDevice } from '../../hooks/useDevice';
-import { useDraftActions } from '../../hooks/useDraftActions';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useScreenForm } from '../../hooks/useScreenForm';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { removeDraft, saveDraft } from '../../store/draftStore';
 import { showSuccessToast } from '../../store/toastStore';
 import { MAX_ATTACHMENT_COUNT } from '../../utils/limits';
@@ -62,8 +60,7 @@ export function RequestForm({ initialRequest, request = initialRequest, isNew })
   const { t } = useTranslation();
   const { system } = useDevice();
   const postRequestAction = useRequestActionMutation();
-  const form = useScreenForm(buildRequestSchema(type), buildRequestFormValues(initialRequest));
-  const guard = useLeaveGuard(form);
+  const isReturned = request.status === 'returned';
   const Fields = FIELDS_BY_TYPE[type];
 
   function buildDraft(values) {
@@ -81,9 +78,20 @@ export function RequestForm({ initialRequest, request = initialRequest, isNew })
     const action = allowedActions.find((name) => name === 'submit' || name === 'resubmit');
     if (action) await postRequestAction({ id, action, version });
     showSuccessToast(t('requests.submitted'));
-    const buildAction = request.status === 'returned' ? StackActions.popTo : StackActions.replace;
-    guard.leaveScreen(buildAction('RequestDetail', { requestId: id, type }));
+    const buildAction = isReturned ? StackActions.popTo : StackActions.replace;
+    return buildAction('RequestDetail', { requestId: id, type });
   }
+
+  const layoutProps = useDraftForm({
+    schema: buildRequestSchema(type),
+    defaultValues: buildRequestFormValues(initialRequest),
+    isReturned,
+    saveLabel: t('actions.saveDraft'),
+    buildDraft,
+    listDraftFields: listRequestDraftFields,
+    submitRecord,
+  });
+  const { form, guard } = layoutProps;
 
   function copyToNewDraft() {
     const draft = { ...buildDraft(form.getValues()), id: system.createUuid() };
@@ -92,24 +100,8 @@ export function RequestForm({ initialRequest, request = initialRequest, isNew })
     guard.leaveScreen(StackActions.replace('RequestForm', { requestId: draft.id, type }));
   }
 
-  const { saveButton, submitButton } = useDraftActions({
-    form,
-    guard,
-    buildDraft,
-    listDraftFields: listRequestDraftFields,
-    submitRecord,
-  });
-
   return (
-    <FormLayout
-      form={form}
-      guard={guard}
-      saveButton={{ ...saveButton, label: t('actions.saveDraft') }}
-      submitButton={{
-        ...submitButton,
-        label: t(request.status === 'returned' ? 'actions.resubmit' : 'actions.submit'),
-      }}
-    >
+    <FormLayout {...layoutProps}>
       <DraftFailureNotice draftId={id} onDiscard={guard.leaveScreen} onCopy={copyToNewDraft} />
       <ReviewComment history={request.history} />
       <Fields type={type} />

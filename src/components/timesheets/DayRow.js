@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { isolateText } from '../../i18n';
 import { colors, spacing, tones } from '../../theme/tokens';
 import { getWeekdayIndex, parseCalendarDate } from '../../utils/calendar';
 import { formatHours } from '../../utils/numbers';
@@ -48,9 +47,7 @@ function DayDetails({ day, entry, isEditable }) {
     <View style={styles.details}>
       {showsSite && (
         <AppText variant="bodyStrong" color={entry.siteCode ? colors.text : colors.textMuted}>
-          {isolateText(
-            entry.siteCode || t(isEditable ? 'timesheets.chooseSite' : 'timesheets.noSite'),
-          )}
+          {entry.siteCode || t(isEditable ? 'timesheets.chooseSite' : 'timesheets.noSite')}
         </AppText>
       )}
       {dayOffName && (

@@ -29,12 +29,11 @@ function DaySheet({ day, entry, onSubmit, onClose }) {
     >
       <SiteField name="siteCode" />
       <FieldPair names={['regularHours', 'overtimeReferenceHours']}>
-        <DecimalField name="regularHours" label={t('fields.regularHours')} hidesError />
+        <DecimalField name="regularHours" label={t('fields.regularHours')} />
         <DecimalField
           name="overtimeReferenceHours"
           label={t('fields.overtimeHours')}
           hint={t('timesheets.approvedHours', { hours: formatHours(day.approvedOvertimeHours) })}
-          hidesError
         />
       </FieldPair>
       <TextField name="note" label={t('fields.note')} multiline isOptional />

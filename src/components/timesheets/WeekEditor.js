@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,10 +7,7 @@ import { WeekTotal } from './WeekTotal';
 import { useToday } from '../../hooks/account';
 import { useQueuedDraft } from '../../hooks/drafts';
 import { useTimesheetActionMutation } from '../../hooks/timesheets';
-import { useDraftActions } from '../../hooks/useDraftActions';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useScreenForm } from '../../hooks/useScreenForm';
-import { getDraft } from '../../store/draftStore';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { showSuccessToast } from '../../store/toastStore';
 import { CopyIcon } from '../../theme/icons';
 import { spacing } from '../../theme/tokens';
@@ -67,14 +63,13 @@ export function WeekEditor({ week }) {
   const { weekStart, submittableFrom, timesheet, days } = week;
   const { t } = useTranslation();
   const postTimesheetAction = useTimesheetActionMutation();
-  const [defaultValues] = useState(() => buildWeekFormValues(week, getDraft(weekStart)));
-  const form = useScreenForm(weekSchema, defaultValues);
-  const guard = useLeaveGuard(form);
   const isTooEarly = useToday() < submittableFrom;
 
-  const { saveButton, submitButton } = useDraftActions({
-    form,
-    guard,
+  const layoutProps = useDraftForm({
+    schema: weekSchema,
+    defaultValues: buildWeekFormValues(week, useQueuedDraft(weekStart)),
+    isReturned: timesheet?.status === 'returned',
+    saveLabel: t('common.save'),
     buildDraft: (values) => ({
       kind: 'timesheet',
       id: weekStart,
@@ -85,23 +80,16 @@ export function WeekEditor({ week }) {
       if (allowedActions.includes('submit'))
         await postTimesheetAction({ id, version, action: 'submit' });
       showSuccessToast(t('timesheets.submitted'));
-      guard.leaveScreen();
     },
   });
 
   return (
     <FormLayout
-      form={form}
-      guard={guard}
+      {...layoutProps}
       hint={isTooEarly && t('timesheets.submitFrom', { date: formatCalendarDate(submittableFrom) })}
-      saveButton={{ ...saveButton, label: t('common.save') }}
-      submitButton={{
-        ...submitButton,
-        label: t(timesheet?.status === 'returned' ? 'actions.resubmit' : 'actions.submit'),
-        disabled: isTooEarly,
-      }}
+      submitButton={{ ...layoutProps.submitButton, disabled: isTooEarly }}
     >
-      <DraftFailureNotice draftId={weekStart} onDiscard={guard.leaveScreen} />
+      <DraftFailureNotice draftId={weekStart} onDiscard={layoutProps.guard.leaveScreen} />
       <ReviewComment history={timesheet?.history} />
       <View style={styles.heading}>
         <LiveWeekTotal />

@@ -35,6 +35,7 @@ function SearchResultRow({ request }) {
     <PersonRow
       user={request.owner}
       subtitle={describeItem(request)}
+      hasLongSubtitle
       badge={<StatusBadge status={getDisplayStatus(request)} />}
       onPress={() => openRequest(request)}
     >

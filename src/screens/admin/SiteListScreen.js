@@ -41,8 +41,8 @@ export function SiteListScreen() {
         renderRow={(site) => (
           <ListRow
             icon={BuildingIcon}
-            title={joinParts(site.code, site.name)}
-            subtitle={site.client}
+            title={site.name}
+            subtitle={joinParts(site.code, site.client)}
             action={<RowDeleteButton name={site.code} onDelete={() => deleteSite(site)} />}
             onPress={() => setEditedSite(site)}
           />

@@ -11,7 +11,6 @@ import { ScrollBody } from '../../components/common/ScrollBody';
 import { PersonHeader } from '../../components/people/PersonHeader';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDevice } from '../../hooks/useDevice';
-import { isolateText } from '../../i18n';
 import { InfoIcon, ShareIcon } from '../../theme/icons';
 import { colors, spacing } from '../../theme/tokens';
 import { typography } from '../../theme/typography';
@@ -34,11 +33,7 @@ export function TemporaryPasswordScreen({ route, navigation }) {
   return (
     <Screen title={t('users.temporaryPassword')}>
       <ScrollBody gap={spacing.md}>
-        <PersonHeader
-          name={user.fullName}
-          subtitle={isolateText(user.email)}
-          status={user.status}
-        />
+        <PersonHeader name={user.fullName} subtitle={user.email} status={user.status} />
         <Card isPadded>
           <Caption isCentered>{t('users.temporaryPasswordValidity')}</Caption>
           <Text selectable style={styles.password}>

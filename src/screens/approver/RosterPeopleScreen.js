@@ -7,12 +7,11 @@ import { Screen } from '../../components/common/Screen';
 import { SearchBar } from '../../components/common/SearchBar';
 import { PersonRow } from '../../components/people/PersonRow';
 import { useRosterEntriesQuery } from '../../hooks/roster';
-import { isolateText } from '../../i18n';
 import { UsersRoundIcon } from '../../theme/icons';
 import { formatShortDate } from '../../utils/dateFormat';
 import { formatEmployeeNumber, joinParts } from '../../utils/text';
 
-function RosterRow({ entry }) {
+function RosterRow({ entry, showsSite }) {
   const { t } = useTranslation();
   const { siteCode, assignmentStartDate, leaveEndDate } = entry;
   return (
@@ -20,7 +19,7 @@ function RosterRow({ entry }) {
       user={entry}
       subtitle={joinParts(
         formatEmployeeNumber(entry),
-        siteCode,
+        showsSite && siteCode,
         assignmentStartDate && t('roster.since', { date: formatShortDate(assignmentStartDate) }),
       )}
     >
@@ -40,12 +39,12 @@ export function RosterPeopleScreen({ route }) {
   const query = useRosterEntriesQuery({ siteCode, state, search });
 
   return (
-    <Screen title={siteCode ? isolateText(siteCode) : t(`roster.states.${state}`)} query={query}>
+    <Screen title={siteCode ? siteCode : t(`roster.states.${state}`)} query={query}>
       <SearchBar placeholder={t('roster.searchPlaceholder')} onSearch={setSearch} />
       <PagedList
         query={query}
         search={search}
-        renderRow={(entry) => <RosterRow entry={entry} />}
+        renderRow={(entry) => <RosterRow entry={entry} showsSite={!siteCode} />}
         empty={{ icon: UsersRoundIcon, title: t('roster.nobodyToday') }}
       />
     </Screen>

@@ -42,8 +42,9 @@ export function RosterScreen({ navigation }) {
           renderRow={(site) => (
             <ListRow
               icon={MapPinIcon}
-              title={joinParts(site.siteCode, site.name)}
+              title={site.name ?? site.siteCode}
               subtitle={joinParts(
+                site.name && site.siteCode,
                 t('roster.onSiteCount', { value: site.onSiteCount }),
                 site.onLeaveCount && t('roster.onLeaveCount', { value: site.onLeaveCount }),
               )}

@@ -1,4 +1,3 @@
-import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { StatusBadge } from '../../components/common/Badge';
@@ -9,7 +8,7 @@ import { WeekEditor } from '../../components/timesheets/WeekEditor';
 import { useAccount } from '../../hooks/account';
 import { useQueuedDraft } from '../../hooks/drafts';
 import { useWeekQuery } from '../../hooks/timesheets';
-import { useDraftStore } from '../../store/draftStore';
+import { useHasFormSnapshot } from '../../hooks/useScreenForm';
 import { useIsOffline } from '../../store/networkStore';
 import { formatWeek } from '../../utils/dateFormat';
 import { buildBlankWeek } from '../../utils/weekForm';
@@ -18,10 +17,9 @@ function WeekContent({ week, query }) {
   const hasDraft = Boolean(useQueuedDraft(week.weekStart));
   const isEditable = hasDraft || !week.timesheet || week.timesheet.allowedActions.includes('edit');
   // An editor with typed hours stays open even if the week is submitted from another phone.
-  const { key: routeKey } = useRoute();
-  const hasChanges = useDraftStore((state) => routeKey in state.formSnapshots);
+  const hasChanges = useHasFormSnapshot();
 
-  if (isEditable || hasChanges) return <WeekEditor key={week.timesheet?.version} week={week} />;
+  if (isEditable || hasChanges) return <WeekEditor week={week} />;
   return <TimesheetView timesheet={week.timesheet} query={query} />;
 }
 

@@ -8,7 +8,6 @@ import { ImageViewer } from '../../components/documents/ImageViewer';
 import { useDocumentFileQuery } from '../../hooks/documents';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDevice } from '../../hooks/useDevice';
-import { isolateText } from '../../i18n';
 import { CircleAlertIcon, ShareIcon } from '../../theme/icons';
 
 function FileView({ file }) {
@@ -42,7 +41,7 @@ export function DocumentViewerScreen({ route }) {
 
   return (
     <QueryScreen
-      title={isolateText(query.data?.name ?? fileName ?? t('documents.viewerTitle'))}
+      title={query.data?.name ?? fileName ?? t('documents.viewerTitle')}
       query={query}
       headerAction={
         query.data && (

@@ -32,12 +32,11 @@ export function OvertimeFields() {
   return (
     <>
       <FieldPair names={['date', 'hours']}>
-        <DateField name="date" label={t('fields.date')} hidesError />
+        <DateField name="date" label={t('fields.date')} />
         <DecimalField
           name="hours"
           label={t('fields.hours')}
           placeholder={t('overtime.hoursPlaceholder')}
-          hidesError
         />
       </FieldPair>
       <WeeklyLimitStrip />

@@ -16,14 +16,8 @@ export function TravelFields() {
           label={t('fields.origin')}
           autoCapitalize="words"
           nextField="destination"
-          hidesError
         />
-        <TextField
-          name="destination"
-          label={t('fields.destination')}
-          autoCapitalize="words"
-          hidesError
-        />
+        <TextField name="destination" label={t('fields.destination')} autoCapitalize="words" />
       </FieldPair>
       <DateRangeField startName="departDate" endName="returnDate" />
       <DecimalField name="advanceAmount" label={t('travel.advanceIn', { currency })} isOptional />

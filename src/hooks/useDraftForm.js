@@ -3,22 +3,41 @@ import { useTranslation } from 'react-i18next';
 import { useSyncDraft } from './drafts';
 import { useAsyncAction } from './useAsyncAction';
 import { useFormSubmit } from './useFormSubmit';
+import { useLeaveGuard } from './useLeaveGuard';
+import { useOnChange } from './useOnChange';
+import { useHasFormSnapshot, useScreenForm } from './useScreenForm';
 import { saveDraft } from '../store/draftStore';
 import { useIsOffline } from '../store/networkStore';
 import { showSuccessToast } from '../store/toastStore';
 
 /**
- * Save and Submit for a request or a week. Both put the draft in the queue first, so no failure
- * loses it. The form's `base` value holds the version and content from which the edit started.
+ * The FormLayout props of a request or a week. Save and Submit both queue the draft first, so no
+ * failure loses it. The `base` value holds the version and content from which the edit started.
  * @param {object} options
  * @param {(values: object) => object} options.buildDraft
  * @param {(values: object) => string[]} options.listDraftFields The fields that even a draft checks.
- * @param {(record: object) => Promise<void>} options.submitRecord Runs when the server holds the draft.
+ * @param {(record: object) => Promise<object | void>} options.submitRecord Runs when the server
+ *   holds the draft. It may return a navigation action that replaces going back.
  */
-export function useDraftActions({ form, guard, buildDraft, listDraftFields, submitRecord }) {
+export function useDraftForm({
+  schema,
+  defaultValues,
+  isReturned,
+  saveLabel,
+  buildDraft,
+  listDraftFields,
+  submitRecord,
+}) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const syncQueuedDraft = useSyncDraft();
+  const form = useScreenForm(schema, defaultValues);
+  const guard = useLeaveGuard(form);
+
+  const isEdited = useHasFormSnapshot();
+  useOnChange(defaultValues.base.version, () => {
+    if (!isEdited) form.reset(defaultValues);
+  });
 
   function queueDraft() {
     const values = form.getValues();
@@ -38,11 +57,22 @@ export function useDraftActions({ form, guard, buildDraft, listDraftFields, subm
   const [submitForm, isSubmitting] = useFormSubmit(form, async () => {
     const { draft, storageWrite } = queueDraft();
     const [record] = await Promise.all([syncQueuedDraft(draft), storageWrite]);
-    await submitRecord(record);
+    guard.leaveScreen(await submitRecord(record));
   });
 
   return {
-    saveButton: { onPress: saveForm, isLoading: isSaving, disabled: isSubmitting },
-    submitButton: { onPress: submitForm, isLoading: isSubmitting },
+    form,
+    guard,
+    saveButton: {
+      label: saveLabel,
+      onPress: saveForm,
+      isLoading: isSaving,
+      disabled: isSubmitting,
+    },
+    submitButton: {
+      label: t(isReturned ? 'actions.resubmit' : 'actions.submit'),
+      onPress: submitForm,
+      isLoading: isSubmitting,
+    },
   };
 }
