@@ -1,10 +1,6 @@
-import asyncio
-
 import pytest
 from sqlalchemy import select
-from typer.testing import CliRunner
 
-from crewdesk import cli
 from crewdesk.audit.models import AuditEntry
 from crewdesk.users.models import UserStatus
 from dev.server.databases import build_database_url
@@ -16,6 +12,7 @@ from tests.auth.api import (
     set_password,
     verify_code,
 )
+from tests.cli.api import run_command
 from tests.processes import build_environment
 from tests.smtp import reserve_closed_port
 
@@ -24,11 +21,6 @@ from tests.smtp import reserve_closed_port
 def environment(monkeypatch, resources, smtp_listener):
     for name, value in build_environment(resources.settings, smtp_listener.port).items():
         monkeypatch.setenv(name, value)
-
-
-async def run_command(*arguments):
-    # A command starts its own event loop.
-    return await asyncio.to_thread(CliRunner().invoke, cli.app, arguments, catch_exceptions=False)
 
 
 async def create_contractor(name="Gulf Works", admin_email="Dana@Example.com"):

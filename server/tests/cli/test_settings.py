@@ -2,6 +2,7 @@ import pytest
 
 from crewdesk.core.settings import Settings
 from crewdesk.main import create_app
+from tests.cli.api import run_command
 from tests.processes import UVICORN_ARGUMENTS, run_module
 
 
@@ -33,7 +34,9 @@ def test_server_refuses_a_short_secret_key(monkeypatch):
         create_app()
 
 
-async def test_migrate_requires_only_database_url(empty_database_url):
-    process = await run_module(["crewdesk", "migrate"], {"DATABASE_URL": empty_database_url})
+async def test_migrate_requires_only_database_url(monkeypatch, empty_database_url):
+    monkeypatch.setenv("DATABASE_URL", empty_database_url)
 
-    assert (process.returncode, process.stdout) == (0, "The database schema is up to date.\n")
+    result = await run_command("migrate")
+
+    assert (result.exit_code, result.stdout) == (0, "The database schema is up to date.\n")
