@@ -21,7 +21,7 @@ function NextPageStatus({ query }) {
   const isOffline = useIsOffline();
   if (isOffline) return <Caption isCentered>{t('offline.moreRows')}</Caption>;
   if (query.isFetching)
-    return <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />;
+    return <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.primary} />;
   return (
     <TextButton
       label={t(query.isError ? 'common.retry' : 'common.showMore')}

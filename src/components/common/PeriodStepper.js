@@ -13,7 +13,12 @@ export function PeriodStepper({ label, isLast, onStep }) {
   return (
     <Card style={styles.stepper}>
       <IconButton icon={ChevronLeftIcon} label={t('common.previous')} onPress={() => onStep(-1)} />
-      <AppText variant="bodyStrong" aria-live="polite" isCentered style={styles.label}>
+      <AppText
+        variant="bodyStrong"
+        accessibilityLiveRegion="polite"
+        isCentered
+        style={styles.label}
+      >
         {label}
       </AppText>
       <IconButton

@@ -1,30 +1,20 @@
-import { createContext, useCallback, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { ScrollIntoViewContext, useScrollIntoView } from '../../hooks/useScrollIntoView';
 import { spacing } from '../../theme/tokens';
 
 // The action bar sits on the keyboard, so the focused field must clear both.
 const ACTION_BAR_CLEARANCE = 130;
 
-/** Holds the function that scrolls a view of the enclosing ScrollBody into sight. */
-export const ScrollIntoViewContext = createContext(null);
-
 /** The scrolling body of a screen. Pulling it down refetches `queries`. */
 export function ScrollBody({ queries = [], gap = spacing.ms, header, children }) {
-  const scrollRef = useRef(null);
-  const contentRef = useRef(null);
+  const { scrollRef, contentRef, scrollIntoView } = useScrollIntoView();
   const refreshControl = useRefreshControl(queries);
   const paddingBottom = spacing.md + useBottomInset();
   const { fontScale } = useWindowDimensions();
-
-  const scrollIntoView = useCallback((view) => {
-    view.measureLayout(contentRef.current, (_x, y) =>
-      scrollRef.current?.scrollTo({ y: Math.max(y - spacing.md, 0) }),
-    );
-  }, []);
 
   return (
     <KeyboardAwareScrollView

@@ -1,14 +1,38 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Modal, Pressable, ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScrollIntoView } from '../../hooks/useScrollIntoView';
+import { XIcon } from '../../theme/icons';
+import { colors, radii, spacing } from '../../theme/tokens';
 import { AppText, Caption } from './AppText';
 import { IconButton } from './IconButton';
 import { ScrollIntoViewContext } from './ScrollBody';
 import { ToastHost } from './Toast';
-import { XIcon } from '../../theme/icons';
-import { colors, radii, spacing } from '../../theme/tokens';
+
+function SheetBody({ isKeyboardVisible, children }) {
+  const { scrollRef, contentRef, scrollIntoView } = useScrollIntoView();
+
+  // The keyboard shrinks the body, which can leave the focused field outside it.
+  function revealFocusedInput() {
+    const input = isKeyboardVisible && TextInput.State.currentlyFocusedInput();
+    if (input) scrollIntoView(input);
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      onLayout={revealFocusedInput}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+    >
+      <View ref={contentRef} collapsable={false} style={styles.body}>
+        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+      </View>
+    </ScrollView>
+  );
+}
 
 /**
  * A bottom sheet that is open while it is mounted. `actions` stay above the keyboard.
@@ -17,6 +41,7 @@ import { colors, radii, spacing } from '../../theme/tokens';
 export function Sheet({ title, message, actions, hasList, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   return (
     <Modal
@@ -43,10 +68,10 @@ export function Sheet({ title, message, actions, hasList, onClose, children }) {
         >
           <View style={styles.header}>
             <View style={styles.headerText}>
-              <AppText variant="title" role="heading">
+              <AppText variant="title" role="heading" maxFontSizeMultiplier={1.4}>
                 {title}
               </AppText>
-              {message ? <Caption>{message}</Caption> : null}
+              {message && !isKeyboardVisible ? <Caption>{message}</Caption> : null}
             </View>
             <IconButton
               icon={XIcon}
@@ -58,13 +83,7 @@ export function Sheet({ title, message, actions, hasList, onClose, children }) {
           {hasList ? (
             <View style={styles.tall}>{children}</View>
           ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              style={styles.scroll}
-              contentContainerStyle={styles.body}
-            >
-              <ScrollIntoViewContext value={null}>{children}</ScrollIntoViewContext>
-            </ScrollView>
+            <SheetBody isKeyboardVisible={isKeyboardVisible}>{children}</SheetBody>
           )}
           {actions && <View style={styles.actions}>{actions}</View>}
         </View>

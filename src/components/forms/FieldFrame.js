@@ -2,11 +2,11 @@ import { createContext, useContext, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { ScrollIntoViewContext } from '../../hooks/useScrollIntoView';
 import { TriangleAlertIcon } from '../../theme/icons';
 import { colors, sizes, spacing } from '../../theme/tokens';
 import { AppText, Caption } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { ScrollIntoViewContext } from '../common/ScrollBody';
 
 /** True inside a FieldPair, which shows the errors of its fields itself. */
 export const IsPairedContext = createContext(false);
@@ -32,7 +32,7 @@ export function FieldFrame({ label, labelDetail, hint, error, focusRef, children
   const isPaired = useContext(IsPairedContext);
   const frameRef = useRef(null);
   const scrollIntoView = useContext(ScrollIntoViewContext);
-  useImperativeHandle(focusRef, () => ({ focus: () => scrollIntoView?.(frameRef.current) }));
+  useImperativeHandle(focusRef, () => ({ focus: () => scrollIntoView(frameRef.current) }));
 
   return (
     <View ref={frameRef} collapsable={false} style={styles.frame}>

@@ -15,7 +15,7 @@ export function SwitchRow({ value, disabled, onChange, ...rowProps }) {
       trailing={
         <Switch
           accessible
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           value={value}
           disabled={disabled}
           onValueChange={onChange}

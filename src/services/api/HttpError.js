@@ -38,13 +38,15 @@ function readErrorBody({ data, headers, config }) {
   return config.responseType === 'arraybuffer' ? JSON.parse(new TextDecoder().decode(data)) : data;
 }
 
-export function convertAxiosError({ response, code, message }) {
+export function convertAxiosError({ response, code, message, config }, elapsedMs) {
   if (response?.status >= 400) {
     const { status } = response;
     const defaultCode = CODES_BY_STATUS[status] ?? 'internal_error';
     return new HttpError({ code: defaultCode, message, ...readErrorBody(response), status });
   }
   if (code === 'ERR_CANCELED') return new HttpError({ code: 'cancelled', message });
-  const isTimeout = TIMEOUT_ERROR_CODES.includes(code);
+  // Android reports its own timeout as a plain network error.
+  const isTimeout =
+    TIMEOUT_ERROR_CODES.includes(code) || (config?.timeout > 0 && elapsedMs >= config.timeout);
   return new HttpError({ code: isTimeout ? 'timeout' : 'network_unreachable', message });
 }

@@ -11,10 +11,11 @@ const activeRefreshes = new WeakMap();
 
 /** Sends a call without credentials. Resolves to the response body or rejects with an HttpError. */
 export async function sendAnonymousCall(config) {
+  const startTime = performance.now();
   try {
     return (await transport.request(config)).data;
   } catch (axiosError) {
-    const error = convertAxiosError(axiosError);
+    const error = convertAxiosError(axiosError, performance.now() - startTime);
     if (error.isTransient) probeServer();
     throw error;
   }

@@ -53,6 +53,9 @@ export function openLiveConnection({ onChange, onGap, onSessionRefused }) {
     clearTimeout(reconnectTimeoutId);
     socket.removeEventListener('message', handleMessage);
     socket.removeEventListener('close', handleClose);
+    socket.removeEventListener('open', handleOpen);
+    // Android ignores close() during the handshake.
+    socket.addEventListener('open', () => socket.close());
     socket.close();
   };
 }

@@ -1,10 +1,19 @@
 import * as DocumentPicker from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 /** @typedef {import('../../hooks/useDevice').PickResult} PickResult */
 
 const PHOTO_OPTIONS = { mediaTypes: ['images'], quality: 1 };
 const PERMISSION_ERROR_CODE = 'ERR_USER_REJECTED_PERMISSIONS';
+const IOS_DISMISSAL_MS = 600;
+
+/** iOS returns the result while its picker is still closing, and presents no sheet until then. */
+async function waitForDismissal(launchResult) {
+  const result = await launchResult;
+  if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_MS));
+  return result;
+}
 
 function convertPhotoResult(result) {
   const asset = result?.assets?.[0];
@@ -18,7 +27,7 @@ export async function capturePhoto() {
   const permission = await ImagePicker.requestCameraPermissionsAsync();
   if (!permission.granted) return { status: 'denied' };
   try {
-    return convertPhotoResult(await ImagePicker.launchCameraAsync(PHOTO_OPTIONS));
+    return convertPhotoResult(await waitForDismissal(ImagePicker.launchCameraAsync(PHOTO_OPTIONS)));
   } catch (error) {
     // Android 9 and older also ask for storage access when the camera opens.
     if (error.code === PERMISSION_ERROR_CODE) return { status: 'denied' };
@@ -31,7 +40,9 @@ export async function capturePhoto() {
  * @returns {Promise<PickResult>}
  */
 export async function pickPhoto() {
-  return convertPhotoResult(await ImagePicker.launchImageLibraryAsync(PHOTO_OPTIONS));
+  return convertPhotoResult(
+    await waitForDismissal(ImagePicker.launchImageLibraryAsync(PHOTO_OPTIONS)),
+  );
 }
 
 /**
@@ -44,7 +55,7 @@ export async function recoverPhoto() {
 
 /** @returns {Promise<PickResult>} */
 export async function pickFile(mimeTypes) {
-  const result = await DocumentPicker.getDocumentAsync({ type: mimeTypes });
+  const result = await waitForDismissal(DocumentPicker.getDocumentAsync({ type: mimeTypes }));
   if (result.canceled) return { status: 'cancelled' };
   const { uri, name, mimeType, size } = result.assets[0];
   return {

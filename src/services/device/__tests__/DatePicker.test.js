@@ -1,9 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-
-import '../../../i18n';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import '../../../i18n';
 import { DatePicker } from '../DatePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
