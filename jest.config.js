@@ -39,6 +39,8 @@ module.exports = {
   globalSetup: '<rootDir>/dev/testing/globalSetup.js',
   globalTeardown: '<rootDir>/dev/testing/globalTeardown.js',
   maxWorkers: 2,
+  // A worker with a large heap takes longer to exit than Jest waits.
+  workerIdleMemoryLimit: '400MB',
   // The first render of a run includes transforming React Native.
   testTimeout: 180_000,
 };

@@ -22,8 +22,8 @@ function pickFile(mimeTypes) {
 }
 
 export const pickers = {
-  capturePhoto: () => pickFile(['image/*']),
-  pickPhoto: () => pickFile(['image/*']),
+  pickFromCamera: () => pickFile(['image/*']),
+  pickFromGallery: () => pickFile(['image/*']),
   recoverPhoto: async () => ({ status: 'cancelled' }),
   pickFile,
 };

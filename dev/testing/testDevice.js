@@ -51,8 +51,8 @@ export function createTestDevice({ language = 'en' } = {}) {
     keyValueStorage: createMemoryStorage(),
     network: createNetwork(),
     pickers: {
-      capturePhoto: createPicker(),
-      pickPhoto: createPicker(),
+      pickFromCamera: createPicker(),
+      pickFromGallery: createPicker(),
       recoverPhoto: createPicker(),
       pickFile: createPicker(),
     },

@@ -84,7 +84,7 @@ export async function postUserAction({ id }, action, fields) {
   return clients.admin.post(`/users/${id}/${action}`, { version, ...fields });
 }
 
-export async function updateUser({ id }, changes) {
+export async function editUser({ id }, changes) {
   return clients.admin.put(`/users/${id}`, {
     ...(await clients.admin.get(`/users/${id}`)),
     ...changes,

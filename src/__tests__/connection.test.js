@@ -19,7 +19,7 @@ import {
   postAction,
   standIn,
   submitVacation,
-  updateUser,
+  editUser,
   workerServer,
 } from '../../dev/testing/testServer';
 
@@ -133,7 +133,7 @@ describe('without live updates', () => {
     await renderTab(logins.admin, 'Users');
     await pressButtons(/Imran Khan/, 'Edit');
     await enterText('Full name', 'Imran Ali Khan');
-    await updateUser(logins.employee, { employeeNumber: '09999' });
+    await editUser(logins.employee, { employeeNumber: '09999' });
 
     await pressButtons('Save');
 

@@ -161,6 +161,20 @@ test('a refused draft does not block the rest of the queue', async () => {
   expect(await screen.findByText('Not synced. Tap to fix.')).toBeOnTheScreen();
 });
 
+test('a synced draft stays in the list while the list is reloading', async () => {
+  const { device } = await renderTab(logins.employee, 'Requests');
+  await screen.findByRole('heading', { name: /No requests yet/ });
+  await setOnline(device, false);
+  await pressButtons('New Request', /^Business Travel/, 'Save Draft');
+  await screen.findByText('Saved on this phone');
+  await standIn.addFault({ mode: 'delay', method: 'GET', pathPattern: '/requests' });
+
+  await setOnline(device, true);
+  await waitFor(() => expect(screen.queryByText('Saved on this phone')).not.toBeOnTheScreen());
+
+  expect(screen.getByText('Business Travel')).toBeOnTheScreen();
+});
+
 test('a week saved offline syncs as a draft', async () => {
   const { device } = await renderSignedInApp();
   await setOnline(device, false);

@@ -54,9 +54,12 @@ export function useAccountSync() {
     meta: { isTemporary: true },
   });
 
-  // A failure needs no message: the next change of connection or version tries again.
-  const saveMailLanguage = useEffectEvent(() => savePreferences({ language }).catch(() => {}));
+  // Not repeated when the account changes: two phones in different languages would never settle.
+  const saveMailLanguage = useEffectEvent(() => {
+    // A failure needs no message, because the next reconnection or start tries again.
+    if (account.language !== language) savePreferences({ language }).catch(() => {});
+  });
   useEffect(() => {
-    if (!isOffline && account.language !== language) saveMailLanguage();
-  }, [isOffline, language, account.language, account.version]);
+    if (!isOffline) saveMailLanguage();
+  }, [isOffline, language]);
 }

@@ -2,14 +2,14 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { buildRequestKey } from './requests';
-import { buildWeekKey } from './timesheets';
 import { syncDraft } from '../services/drafts/draftSync';
 import { getDraft, useDraftStore } from '../store/draftStore';
 import { useIsOffline } from '../store/networkStore';
 import { invalidateResources } from '../store/queryCache';
 import { showErrorToast } from '../store/toastStore';
 import { sumDecimals } from '../utils/numbers';
+import { cacheRequestDraft } from './requests';
+import { cacheTimesheetDraft } from './timesheets';
 
 const SYNC_RETRY_INTERVAL_MS = 3000;
 
@@ -50,13 +50,8 @@ export function useSyncDraft() {
   return useCallback(
     async ({ id, kind }) => {
       try {
-        const record = await syncDraft(id);
-        if (kind === 'request') queryClient.setQueryData(buildRequestKey(record), record);
-        else
-          queryClient.setQueryData(
-            buildWeekKey(id),
-            (week) => week && { ...week, timesheet: record },
-          );
+        const cacheRecord = kind === 'request' ? cacheRequestDraft : cacheTimesheetDraft;
+        const record = await syncDraft(id, (savedRecord) => cacheRecord(queryClient, savedRecord));
         invalidateResources(queryClient, [kind]);
         return record;
       } catch (error) {

@@ -5,8 +5,28 @@ import { usePagedQuery } from './usePagedQuery';
 import { useResourceMutation } from './useResourceMutation';
 import * as requestsApi from '../services/api/requests';
 
-export function buildRequestKey({ id }) {
+function buildRequestKey({ id }) {
   return ['requests', 'detail', id];
+}
+
+function prependUnlistedRequest(list, request) {
+  const isListed = list?.pages.some(({ items }) => items.some(({ id }) => id === request.id));
+  if (!list || isListed) return undefined;
+  const [firstPage, ...laterPages] = list.pages;
+  return {
+    ...list,
+    pages: [{ ...firstPage, items: [request, ...firstPage.items] }, ...laterPages],
+  };
+}
+
+/** Shows a synced draft in the user's own lists until they are fetched again. */
+export function cacheRequestDraft(queryClient, request) {
+  queryClient.setQueryData(buildRequestKey(request), request);
+  for (const filters of [{}, { status: request.status }]) {
+    queryClient.setQueryData(['requests', 'list', filters], (list) =>
+      prependUnlistedRequest(list, request),
+    );
+  }
 }
 
 export function useRequestsQuery(filters) {

@@ -8,8 +8,15 @@ function buildTimesheetKey({ id }) {
   return ['timesheets', 'detail', id];
 }
 
-export function buildWeekKey(weekStart) {
+function buildWeekKey(weekStart) {
   return ['timesheets', 'week', weekStart];
+}
+
+export function cacheTimesheetDraft(queryClient, timesheet) {
+  queryClient.setQueryData(
+    buildWeekKey(timesheet.weekStart),
+    (week) => week && { ...week, timesheet },
+  );
 }
 
 export function useWeeksQuery(userId) {

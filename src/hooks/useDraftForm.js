@@ -32,7 +32,7 @@ export function useDraftForm({
   const isOffline = useIsOffline();
   const syncQueuedDraft = useSyncDraft();
   const form = useScreenForm(schema, defaultValues);
-  const guard = useLeaveGuard(form);
+  const guard = useLeaveGuard(form.formState.isDirty);
 
   const isEdited = useHasFormSnapshot();
   useOnChange(defaultValues.base.version, () => {

@@ -29,8 +29,8 @@ export function useFilePicker(onPick) {
   const [failure, setFailure] = useState({});
 
   const pickersBySource = {
-    camera: pickers.capturePhoto,
-    gallery: pickers.pickPhoto,
+    camera: pickers.pickFromCamera,
+    gallery: pickers.pickFromGallery,
     file: () => pickers.pickFile(ACCEPTED_MIME_TYPES),
   };
 

@@ -2,7 +2,7 @@ import { useAsyncAction } from './useAsyncAction';
 import { describeError } from '../i18n/errorMessages';
 
 /** Shows the field errors of a 422 on their fields, and rethrows what has no field in `form`. */
-export function showFieldErrors(form, error) {
+function showFieldErrors(form, error) {
   const fieldErrors = Object.entries(error.fields ?? {});
   const visibleErrors = fieldErrors.filter(([name]) => form.getValues(name) !== undefined);
   if (visibleErrors.length === 0) throw fieldErrors[0]?.[1] ?? error;

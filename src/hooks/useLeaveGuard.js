@@ -1,18 +1,16 @@
 import { CommonActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useFormState } from 'react-hook-form';
 
 /**
- * Holds back any navigation away from a changed form: the header button, Android's back button
- * and the iOS swipe. FormLayout asks the user; `leaveScreen` leaves without asking.
+ * While `isGuarding`, holds back the header button, Android's back button and the iOS swipe.
+ * The caller asks the user while `isAsking`; `leaveScreen` leaves without asking.
  */
-export function useLeaveGuard(form) {
+export function useLeaveGuard(isGuarding) {
   const navigation = useNavigation();
-  const { isDirty } = useFormState({ control: form.control });
   const [blockedAction, setBlockedAction] = useState(null);
   const isLeavingRef = useRef(false);
 
-  usePreventRemove(isDirty, ({ data }) => {
+  usePreventRemove(isGuarding, ({ data }) => {
     if (isLeavingRef.current) navigation.dispatch(data.action);
     else setBlockedAction(data.action);
   });

@@ -23,8 +23,8 @@ export function useRecordForm({
   buildExitAction,
 }) {
   const { t } = useTranslation();
-  const form = useScreenForm(schema, defaultValues);
-  const guard = useLeaveGuard(form);
+  const form = useScreenForm(schema, defaultValues, { storesChangesOnly: true });
+  const guard = useLeaveGuard(form.formState.isDirty);
   useOnChange(version, () => form.reset(defaultValues, { keepDirtyValues: true, keepDirty: true }));
 
   const [saveForm, isSaving] = useFormSubmit(form, async (values) => {

@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect } from 'react';
+import isEqual from 'fast-deep-equal';
+import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { saveFormSnapshot, useDraftStore } from '../store/draftStore';
@@ -9,36 +10,39 @@ export function useValidatedForm(schema, defaultValues, options) {
   return useForm({ resolver: yupResolver(schema), defaultValues, ...options });
 }
 
-/** A form whose unsaved values are stored on every change, and restored after a restart. */
-export function useScreenForm(schema, defaultValues) {
+function pickChangedValues({ getValues, formState }) {
+  const entries = Object.entries(getValues());
+  return Object.fromEntries(
+    entries.filter(([name, value]) => !isEqual(value, formState.defaultValues[name])),
+  );
+}
+
+/**
+ * A form whose unsaved values are stored on every change, and restored after a restart.
+ * With `storesChangesOnly`, the other fields show the record as it is by then.
+ */
+export function useScreenForm(schema, defaultValues, { storesChangesOnly } = {}) {
   const route = useRoute();
   const navigation = useNavigation();
   const form = useValidatedForm(schema, defaultValues);
   const { getValues, reset, subscribe } = form;
 
+  const storeSnapshot = useEffectEvent(() => {
+    const isOpen = navigation.getState().routes.some(({ key }) => key === route.key);
+    if (isOpen) saveFormSnapshot(route, storesChangesOnly ? pickChangedValues(form) : getValues());
+  });
+
   useEffect(() => {
     const snapshot = useDraftStore.getState().formSnapshots[route.key];
-    if (snapshot) reset(snapshot.values, { keepDefaultValues: true });
-  }, [reset, route.key]);
+    if (snapshot) reset({ ...getValues(), ...snapshot.values }, { keepDefaultValues: true });
+  }, [getValues, reset, route.key]);
 
   useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) => saveFormSnapshot(route, values),
-      }),
-    [subscribe, route],
+    () => subscribe({ formState: { values: true }, callback: () => storeSnapshot() }),
+    [subscribe],
   );
-
   // A form that opened another one is restored under it, even if it has no changes itself.
-  useEffect(
-    () =>
-      navigation.addListener('blur', () => {
-        if (navigation.getState().routes.some(({ key }) => key === route.key))
-          saveFormSnapshot(route, getValues());
-      }),
-    [navigation, route, getValues],
-  );
+  useEffect(() => navigation.addListener('blur', () => storeSnapshot()), [navigation]);
 
   return form;
 }

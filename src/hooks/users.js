@@ -44,8 +44,8 @@ export function useInviteUserMutation() {
   return useResourceMutation('user', usersApi.inviteUser);
 }
 
-export function useUpdateUserMutation() {
-  return useResourceMutation('user', usersApi.updateUser, buildUserKey);
+export function useEditUserMutation() {
+  return useResourceMutation('user', usersApi.editUser, buildUserKey);
 }
 
 export function useDeactivateUserMutation() {

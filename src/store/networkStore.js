@@ -3,7 +3,7 @@ import { create } from 'zustand';
 /** `isConnected` is the phone's own state; `isServerReachable` is the result of the last probe. */
 export const useNetworkStore = create(() => ({ isConnected: true, isServerReachable: true }));
 
-export function selectIsOffline({ isConnected, isServerReachable }) {
+function selectIsOffline({ isConnected, isServerReachable }) {
   return !isConnected || !isServerReachable;
 }
 

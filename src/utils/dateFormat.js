@@ -8,7 +8,7 @@ export function getWeekdayName(weekdayIndex) {
   return t(`calendar.weekdays.${weekdayIndex}`);
 }
 
-export function getShortWeekdayName(weekdayIndex) {
+function getShortWeekdayName(weekdayIndex) {
   return t(`calendar.shortWeekdays.${weekdayIndex}`);
 }
 

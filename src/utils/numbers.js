@@ -5,6 +5,7 @@ import { isRtl, t } from '../i18n';
 // Three decimals are refused, because "1,500" would otherwise be read as one and a half.
 const DECIMAL_PATTERN = /^-?(\d+\.?\d{0,2}|\.\d{1,2})$/;
 const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
+const MONEY_FORMAT = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2 });
 const BYTES_PER_KILOBYTE = 1024;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
@@ -34,6 +35,10 @@ export function formatSignedNumber(value) {
 export function formatNumber(value) {
   if (value < 0) return formatSignedNumber(value);
   return NUMBER_FORMAT.format(value);
+}
+
+export function formatMoney(amount, currency) {
+  return `${MONEY_FORMAT.format(amount)} ${currency}`;
 }
 
 export function formatHours(hours) {

@@ -1,10 +1,10 @@
 /** Describes requests in the user's words. A draft's payload may lack any value. */
 import { t } from '../i18n';
 import { formatCalendarDate, formatDateRange, formatShortDate, formatWeek } from './dateFormat';
-import { formatDays, formatHours, formatNumber } from './numbers';
+import { formatDays, formatHours, formatMoney } from './numbers';
 import { joinNames, joinParts } from './text';
 
-export const REQUEST_TYPES = [
+export const REQUEST_TYPE_NAMES = [
   'vacation',
   'overtime',
   'travel',
@@ -62,7 +62,7 @@ function listSummaryParts({ type, payload }) {
       return [
         payload.siteCode,
         payload.effectiveDate &&
-          t('mobilization.from', { date: formatShortDate(payload.effectiveDate) }),
+          t(`mobilization.dates.${type}`, { date: formatShortDate(payload.effectiveDate) }),
       ];
   }
 }
@@ -120,7 +120,7 @@ export function listRequestFacts({ type, payload, dependents, owner }, currency)
         buildDateFact('returnDate'),
         [
           t('fields.advanceAmount'),
-          payload.advanceAmount > 0 && `${formatNumber(payload.advanceAmount)} ${currency}`,
+          payload.advanceAmount > 0 && formatMoney(payload.advanceAmount, currency),
         ],
         buildTextFact('purpose'),
       ];

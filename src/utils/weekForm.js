@@ -44,24 +44,32 @@ export function buildWeekContent({ entries }) {
   };
 }
 
-function buildBlankEntry({ date, approvedOvertimeHours }) {
+export function hasHours(values) {
+  return buildWeekContent(values).entries.some((entry) => sumDayHours(entry) > 0);
+}
+
+function buildBlankEntry({ date }) {
   return {
     date,
     regularHours: 0,
-    overtimeReferenceHours: approvedOvertimeHours,
+    overtimeReferenceHours: 0,
     siteCode: '',
     note: '',
   };
 }
 
-/** Starts from the queued draft, or else the saved timesheet, or else the facts of each day. */
+/** Starts from the queued draft or the saved timesheet, and prefills sites and overtime. */
 export function buildWeekFormValues({ timesheet, days }, draft) {
   const savedEntries = draft?.content.entries ?? timesheet?.entries ?? days.map(buildBlankEntry);
+  // In a returned week, overtime of 0 may be the correction that the approver asked for.
+  const isReturned = timesheet?.status === 'returned';
   const entries = savedEntries.map((entry, index) => ({
     ...entry,
     siteCode: entry.siteCode || (days[index].assignedSiteCode ?? ''),
     regularHours: String(entry.regularHours),
-    overtimeReferenceHours: String(entry.overtimeReferenceHours),
+    overtimeReferenceHours: String(
+      entry.overtimeReferenceHours || (isReturned ? 0 : days[index].approvedOvertimeHours),
+    ),
   }));
   const version = draft ? draft.baseVersion : (timesheet?.version ?? null);
   return { entries, base: { version, content: { entries: savedEntries } } };
@@ -71,12 +79,19 @@ export function listWeekDraftFields({ entries }) {
   return entries.flatMap((_entry, index) => HOURS_FIELDS.map((name) => `entries.${index}.${name}`));
 }
 
-/** Copies regular hours and sites only, and leaves a day of approved leave as it is. */
-export function copyPreviousEntries(entries, { days, previousEntries }) {
+/**
+ * Copies regular hours and sites only, and skips leave days and holidays. A day whose assignment
+ * has changed since last week keeps its new site.
+ */
+export function copyPreviousEntries(entries, { days, previousDays, previousEntries }) {
   return entries.map((entry, index) => {
-    if (days[index].leave) return entry;
-    const { regularHours, siteCode } = previousEntries[index];
-    return { ...entry, regularHours: String(regularHours), siteCode: siteCode || entry.siteCode };
+    const { leave, holidayName, assignedSiteCode } = days[index];
+    if (leave || holidayName) return entry;
+    const { regularHours, siteCode: previousSiteCode } = previousEntries[index];
+    const isReassigned =
+      assignedSiteCode && assignedSiteCode !== previousDays?.[index].assignedSiteCode;
+    const siteCode = isReassigned ? assignedSiteCode : previousSiteCode || entry.siteCode;
+    return { ...entry, regularHours: String(regularHours), siteCode };
   });
 }
 

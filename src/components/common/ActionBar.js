@@ -22,7 +22,7 @@ export function ActionBar({ hint, offlineHint, worksOffline, children }) {
     <KeyboardStickyView offset={{ opened: bottomInset }}>
       <View style={[styles.bar, { paddingBottom: spacing.ms + bottomInset }]}>
         {hint ? <Caption isCentered>{hint}</Caption> : null}
-        {!hint && !worksOffline && <OfflineHint text={offlineHint} />}
+        {!worksOffline && <OfflineHint text={offlineHint} />}
         <ButtonRow>{children}</ButtonRow>
       </View>
     </KeyboardStickyView>

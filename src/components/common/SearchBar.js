@@ -3,19 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
-import { IconButton } from './IconButton';
+import { useOnChange } from '../../hooks/useOnChange';
 import { SearchIcon, XIcon } from '../../theme/icons';
 import { colors, spacing } from '../../theme/tokens';
 import { normalizeDigits } from '../../utils/numbers';
 import { TextBox } from '../forms/TextBox';
+import { IconButton } from './IconButton';
 
 const SEARCH_DELAY_MS = 250;
 
-/** Calls `onSearch` with the trimmed text when typing pauses. */
-export function SearchBar({ placeholder, onSearch, children }) {
+/** Calls `onSearch` with the trimmed text when typing pauses. Emptying `search` clears it. */
+export function SearchBar({ placeholder, search, onSearch, children }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const scheduleSearch = useDebouncedCallback(onSearch, SEARCH_DELAY_MS);
+
+  useOnChange(search, () => search === '' && setText(''));
 
   function changeText(nextText) {
     setText(nextText);

@@ -3,12 +3,11 @@ import { Modal, Pressable, ScrollView, StyleSheet, TextInput, View } from 'react
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useScrollIntoView } from '../../hooks/useScrollIntoView';
+import { ScrollIntoViewContext, useScrollIntoView } from '../../hooks/useScrollIntoView';
 import { XIcon } from '../../theme/icons';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { AppText, Caption } from './AppText';
 import { IconButton } from './IconButton';
-import { ScrollIntoViewContext } from './ScrollBody';
 import { ToastHost } from './Toast';
 
 function SheetBody({ isKeyboardVisible, children }) {

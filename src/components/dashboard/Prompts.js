@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useAccount } from '../../hooks/account';
 import { useRefusedDrafts } from '../../hooks/drafts';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { CalendarClockIcon, SmartphoneIcon, UndoIcon } from '../../theme/icons';
@@ -25,7 +26,7 @@ function RefusedDraftPrompt() {
   );
 }
 
-/** What the employee should do next. */
+/** What the user should do next about their own records. */
 export function Prompts({
   dashboard: { returnedRequests, returnedTimesheets, unsubmittedLastWeek },
 }) {
@@ -33,8 +34,10 @@ export function Prompts({
   const navigation = useNavigation();
   const { openWeek } = useRecordNavigation();
 
+  const listRouteName = useAccount().role === 'employee' ? 'Requests' : 'RequestList';
+
   function openReturnedRequests() {
-    if (returnedRequests.count > 1) navigation.navigate('Requests', { status: 'returned' });
+    if (returnedRequests.count > 1) navigation.navigate(listRouteName, { status: 'returned' });
     else navigation.navigate('RequestDetail', { requestId: returnedRequests.newestId });
   }
 

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { ShortcutSection } from './Tile';
+import { useDashboardQuery } from '../../hooks/dashboard';
 import { CalendarClockIcon, FileTextIcon, TreePalmIcon } from '../../theme/icons';
+import { Prompts } from './Prompts';
+import { ShortcutSection } from './Tile';
 
 const SHORTCUT_ICONS = {
   RequestList: FileTextIcon,
@@ -12,5 +14,11 @@ const SHORTCUT_ICONS = {
 /** The way to an approver's or an administrator's own records. */
 export function SelfServiceSection() {
   const { t } = useTranslation();
-  return <ShortcutSection title={t('home.ownRecords')} icons={SHORTCUT_ICONS} />;
+  const { data: dashboard } = useDashboardQuery('employee');
+  return (
+    <>
+      <ShortcutSection title={t('home.ownRecords')} icons={SHORTCUT_ICONS} />
+      {dashboard && <Prompts dashboard={dashboard} />}
+    </>
+  );
 }

@@ -5,13 +5,14 @@ import { object } from 'yup';
 import { useValidatedForm } from '../../hooks/useScreenForm';
 import { requiredTextSchema } from '../../utils/fieldSchemas';
 import { getFirstName } from '../../utils/text';
+import { Notice } from '../common/Notice';
 import { FormSheet } from '../forms/FormSheet';
 import { TextField } from '../forms/TextField';
 
 const schema = object({ comment: requiredTextSchema });
 
 /** Confirms `action` (reject, return or cancel), which is not possible without a comment. */
-export function CommentSheet({ action, owner, onSubmit, onClose }) {
+export function CommentSheet({ action, owner, isAllowed, onSubmit, onClose }) {
   const { t } = useTranslation();
   const form = useValidatedForm(schema, { comment: '' });
   const hasComment = useWatch({
@@ -28,11 +29,12 @@ export function CommentSheet({ action, owner, onSubmit, onClose }) {
       submitButton={{
         label: t(`actions.${action}`),
         variant: action === 'return' ? 'primary' : 'danger',
-        disabled: !hasComment,
+        disabled: !hasComment || !isAllowed,
       }}
       onSubmit={onSubmit}
       onClose={onClose}
     >
+      {!isAllowed && <Notice isAlert title={t('decisions.noLongerPossible')} />}
       <TextField
         name="comment"
         label={t('fields.comment')}

@@ -63,6 +63,7 @@ export function ItemActions({ item, postAction }) {
         <CommentSheet
           action={openAction}
           owner={item.owner}
+          isAllowed={actions.includes(openAction)}
           onSubmit={runOpenAction}
           onClose={closeSheet}
         />

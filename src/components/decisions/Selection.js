@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useIsOffline } from '../../store/networkStore';
 import { joinParts } from '../../utils/text';
 import { ActionBar } from '../common/ActionBar';
 import { Button } from '../common/Button';
@@ -29,14 +28,13 @@ export function SelectionToggle({ selection }) {
 /** Select all, beside the Button that `buttonProps` describes. */
 export function SelectionBar({ selection, fetchSelectableItems, hint, ...buttonProps }) {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
   const count = selection.items.length;
   const [selectAll, isSelecting] = useAsyncAction(async () =>
     selection.setItems(await fetchSelectableItems()),
   );
 
   return (
-    <ActionBar hint={!isOffline && joinParts(t('selection.count', { count }), hint)}>
+    <ActionBar hint={joinParts(t('selection.count', { count }), hint)}>
       <Button
         label={t('selection.selectAll')}
         variant="secondary"

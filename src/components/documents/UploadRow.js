@@ -14,7 +14,7 @@ import { ProgressBar } from '../common/ProgressBar';
 import { InlineError } from '../forms/FieldFrame';
 
 /** Uploads one file while it is mounted, with its progress, Retry and a button that cancels. */
-export function UploadRow({ upload: { file, fields }, onUploaded, onRemove }) {
+export function UploadRow({ upload: { id, file, fields }, onUploaded, onRemove }) {
   const { t } = useTranslation();
   const uploadDocument = useUploadDocumentMutation();
   const [attemptCount, setAttemptCount] = useState(1);
@@ -23,7 +23,7 @@ export function UploadRow({ upload: { file, fields }, onUploaded, onRemove }) {
 
   const finishUpload = useEffectEvent((document) => onUploaded(document));
   const sendFile = useEffectEvent((signal) =>
-    uploadDocument({ file, fields, signal, onProgress: setRatio }),
+    uploadDocument({ file, fields: { id, ...fields }, signal, onProgress: setRatio }),
   );
   useEffect(() => {
     const controller = new AbortController();

@@ -39,6 +39,7 @@ export function ChoiceField({ name, label, hint, options, onPicked }) {
   } = useController({ name });
 
   function pickValue(pickedValue) {
+    if (pickedValue === value) return;
     onChange(pickedValue);
     onPicked?.(pickedValue);
   }

@@ -24,7 +24,7 @@ export function OptionRow({ isSelected, ...rowProps }) {
   );
 }
 
-function renderOption(option, { value, onPick }) {
+function renderOptionRow(option, { value, onPick }) {
   return (
     <OptionRow
       key={option.value}
@@ -40,7 +40,7 @@ function renderOption(option, { value, onPick }) {
 export function OptionSheet({ title, message, options, onClose, ...selection }) {
   return (
     <Sheet title={title} message={message} onClose={onClose}>
-      <RowGroup>{options.map((option) => renderOption(option, selection))}</RowGroup>
+      <RowGroup>{options.map((option) => renderOptionRow(option, selection))}</RowGroup>
     </Sheet>
   );
 }
@@ -58,7 +58,7 @@ export function SearchableOptionSheet({ title, query, buildOptions, onClose, ...
         query={query}
         items={options.filter((option) => matchesSearch(search, option.label, option.description))}
         getKey={(option) => option.value}
-        renderRow={(option) => renderOption(option, selection)}
+        renderRow={(option) => renderOptionRow(option, selection)}
         search={search}
         empty={{ icon: SearchXIcon, title: t('states.noResultsTitle') }}
       />

@@ -92,6 +92,11 @@ export function RequestForm({ initialRequest, request = initialRequest, isNew })
     submitRecord,
   });
   const { form, guard } = layoutProps;
+  const isKeptAsDraft =
+    isNew &&
+    request.version !== null &&
+    request.status === 'draft' &&
+    !layoutProps.submitButton.isLoading;
 
   function copyToNewDraft() {
     const draft = { ...buildDraft(form.getValues()), id: system.createUuid() };
@@ -101,13 +106,13 @@ export function RequestForm({ initialRequest, request = initialRequest, isNew })
   }
 
   return (
-    <FormLayout {...layoutProps}>
+    <FormLayout {...layoutProps} hint={isKeptAsDraft && t('requests.keptAsDraft')}>
       <DraftFailureNotice draftId={id} onDiscard={guard.leaveScreen} onCopy={copyToNewDraft} />
       <ReviewComment history={request.history} />
       <Fields type={type} />
       <AttachmentField label={t('documents.attachments')} maxCount={MAX_ATTACHMENT_COUNT} />
       <Recipient type={type} />
-      {!isNew && request.status === 'draft' && (
+      {(!isNew || isKeptAsDraft) && request.status === 'draft' && (
         <DeleteDraftButton request={request} onDeleted={guard.leaveScreen} />
       )}
     </FormLayout>

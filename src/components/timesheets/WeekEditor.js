@@ -2,11 +2,10 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EditableDay } from './EditableDay';
-import { WeekTotal } from './WeekTotal';
 import { useToday } from '../../hooks/account';
 import { useQueuedDraft } from '../../hooks/drafts';
-import { useTimesheetActionMutation } from '../../hooks/timesheets';
+import { useTimesheetActionMutation, useWeekQuery } from '../../hooks/timesheets';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { showSuccessToast } from '../../store/toastStore';
 import { CopyIcon } from '../../theme/icons';
@@ -17,14 +16,18 @@ import {
   buildWeekContent,
   buildWeekFormValues,
   copyPreviousEntries,
+  hasHours,
   listWeekDraftFields,
   weekSchema,
 } from '../../utils/weekForm';
 import { Button } from '../common/Button';
 import { RowGroup } from '../common/Card';
+import { ConfirmSheet } from '../common/ConfirmSheet';
 import { ReviewComment } from '../decisions/ReviewComment';
 import { DraftFailureNotice } from '../drafts/DraftFailureNotice';
 import { FormLayout } from '../forms/FormLayout';
+import { EditableDay } from './EditableDay';
+import { WeekTotal } from './WeekTotal';
 
 function LiveWeekTotal() {
   const entries = useWatch({ name: 'entries' });
@@ -34,14 +37,16 @@ function LiveWeekTotal() {
 function CopyLastWeekButton({ week }) {
   const { t } = useTranslation();
   const { getValues, setValue, clearErrors } = useFormContext();
-  const previousDraft = useQueuedDraft(addDays(week.weekStart, -DAYS_PER_WEEK));
+  const previousWeekStart = addDays(week.weekStart, -DAYS_PER_WEEK);
+  const previousDays = useWeekQuery(previousWeekStart).data?.days;
+  const previousDraft = useQueuedDraft(previousWeekStart);
   const previousEntries = previousDraft?.content.entries ?? week.previousEntries;
   if (previousEntries.length === 0) return null;
 
   function copyLastWeek() {
     setValue(
       'entries',
-      copyPreviousEntries(getValues('entries'), { days: week.days, previousEntries }),
+      copyPreviousEntries(getValues('entries'), { days: week.days, previousDays, previousEntries }),
       { shouldDirty: true },
     );
     clearErrors();
@@ -83,11 +88,22 @@ export function WeekEditor({ week }) {
     },
   });
 
+  const emptyWeekQuestion = useDisclosure();
+
+  function submitUnlessEmpty() {
+    if (hasHours(layoutProps.form.getValues())) layoutProps.submitButton.onPress();
+    else emptyWeekQuestion.open();
+  }
+
   return (
     <FormLayout
       {...layoutProps}
       hint={isTooEarly && t('timesheets.submitFrom', { date: formatCalendarDate(submittableFrom) })}
-      submitButton={{ ...layoutProps.submitButton, disabled: isTooEarly }}
+      submitButton={{
+        ...layoutProps.submitButton,
+        onPress: submitUnlessEmpty,
+        disabled: isTooEarly,
+      }}
     >
       <DraftFailureNotice draftId={weekStart} onDiscard={layoutProps.guard.leaveScreen} />
       <ReviewComment history={timesheet?.history} />
@@ -100,6 +116,16 @@ export function WeekEditor({ week }) {
           <EditableDay key={day.date} day={day} index={index} />
         ))}
       </RowGroup>
+      {emptyWeekQuestion.isOpen && (
+        <ConfirmSheet
+          title={t('timesheets.noHoursTitle')}
+          message={t('timesheets.noHoursMessage')}
+          confirmLabel={t('actions.submit')}
+          variant="primary"
+          onConfirm={layoutProps.submitButton.onPress}
+          onClose={emptyWeekQuestion.close}
+        />
+      )}
     </FormLayout>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
+import { useNewRecordId } from '../../hooks/useNewRecordId';
 import { useValidatedForm } from '../../hooks/useScreenForm';
 import { useCreateAdjustmentMutation } from '../../hooks/vacation';
 import { showSuccessToast } from '../../store/toastStore';
@@ -23,10 +24,16 @@ const schema = object({
 export function AdjustmentSheet({ user, onClose }) {
   const { t } = useTranslation();
   const createAdjustment = useCreateAdjustmentMutation();
+  const id = useNewRecordId();
   const form = useValidatedForm(schema, { direction: 'add', days: '', reason: '' });
 
   async function saveAdjustment({ direction, days, reason }) {
-    await createAdjustment({ userId: user.id, days: direction === 'add' ? days : -days, reason });
+    await createAdjustment({
+      id,
+      userId: user.id,
+      days: direction === 'add' ? days : -days,
+      reason,
+    });
     showSuccessToast(t('vacation.adjusted'));
   }
 

@@ -6,6 +6,7 @@ import { Screen } from '../../components/common/Screen';
 import { FormLayout } from '../../components/forms/FormLayout';
 import { EmailField, TextField } from '../../components/forms/TextField';
 import { useCandidateQuery, useSaveCandidateMutation } from '../../hooks/candidates';
+import { useNewRecordId } from '../../hooks/useNewRecordId';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import {
   buildCandidateBody,
@@ -20,11 +21,13 @@ function buildDetailAction({ id }) {
 function CandidateForm({ candidate }) {
   const { t } = useTranslation();
   const saveCandidate = useSaveCandidateMutation();
+  const newId = useNewRecordId();
   const layoutProps = useRecordForm({
     schema: candidateSchema,
     defaultValues: buildCandidateFormValues(candidate),
     version: candidate.version,
-    saveRecord: (values) => saveCandidate(buildCandidateBody({ ...values, id: candidate.id })),
+    saveRecord: (values) =>
+      saveCandidate(buildCandidateBody({ ...values, id: candidate.id ?? newId })),
     buildExitAction: candidate.id ? undefined : buildDetailAction,
   });
 

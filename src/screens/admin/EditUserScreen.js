@@ -6,7 +6,7 @@ import { QueryScreen } from '../../components/common/Screen';
 import { FormLayout } from '../../components/forms/FormLayout';
 import { ReplacementField, UserFields } from '../../components/people/UserFields';
 import { useRecordForm } from '../../hooks/useRecordForm';
-import { useUpdateUserMutation, useUserQuery } from '../../hooks/users';
+import { useEditUserMutation, useUserQuery } from '../../hooks/users';
 import { buildUserFormValues, userSchema } from '../../utils/userForm';
 
 function DemotionField({ user }) {
@@ -16,12 +16,12 @@ function DemotionField({ user }) {
 
 function EditUserForm({ user }) {
   const { t } = useTranslation();
-  const updateUser = useUpdateUserMutation();
+  const editUser = useEditUserMutation();
   const layoutProps = useRecordForm({
     schema: userSchema,
     defaultValues: { ...buildUserFormValues(user), replacementApproverId: null },
     version: user.version,
-    saveRecord: (values) => updateUser({ ...values, id: user.id }),
+    saveRecord: (values) => editUser({ ...values, id: user.id }),
   });
 
   return (

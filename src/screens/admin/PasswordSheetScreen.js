@@ -6,6 +6,7 @@ import { Button } from '../../components/common/Button';
 import { CheckboxRow } from '../../components/common/Checkbox';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
 import { FilterChips } from '../../components/common/FilterChips';
+import { LeaveQuestion } from '../../components/common/LeaveQuestion';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
 import { SearchBar } from '../../components/common/SearchBar';
@@ -23,6 +24,36 @@ import { buildOptions } from '../../utils/options';
 import { buildPasswordSheetHtml } from '../../utils/passwordSheet';
 import { formatEmployeeNumber } from '../../utils/text';
 
+function SheetReadyScreen({ rows }) {
+  const { t } = useTranslation();
+  const { files } = useDevice();
+  const [isShared, setIsShared] = useState(false);
+
+  const [shareSheet, isSharing] = useAsyncAction(async () => {
+    const file = await files.printToFile(buildPasswordSheetHtml(rows), 'crewdesk-passwords');
+    await files.shareFile(file);
+    setIsShared(true);
+  });
+
+  return (
+    <Screen title={t('invitations.sheetTitle')}>
+      <StateView
+        icon={PrinterIcon}
+        tone="success"
+        title={t('invitations.sheetReadyTitle')}
+        message={t('invitations.sheetReadyMessage')}
+        action={{
+          label: t('invitations.shareSheet'),
+          icon: ShareIcon,
+          isLoading: isSharing,
+          onPress: shareSheet,
+        }}
+      />
+      <LeaveQuestion isGuarding={!isShared} message={t('invitations.sheetReadyMessage')} />
+    </Screen>
+  );
+}
+
 export function PasswordSheetScreen() {
   const { t } = useTranslation();
   const { files } = useDevice();
@@ -36,33 +67,12 @@ export function PasswordSheetScreen() {
   // Kept until the user leaves, so a cancelled or failed share can be repeated.
   const [rows, setRows] = useState(null);
 
-  const [shareSheet, isSharing] = useAsyncAction(async () =>
-    files.shareFile(await files.printToFile(buildPasswordSheetHtml(rows), 'crewdesk-passwords')),
-  );
-
   async function createPasswords() {
     const sheet = await createPasswordSheet({ userIds: selection.items.map(({ id }) => id) });
     setRows(sheet.rows);
   }
 
-  if (rows) {
-    return (
-      <Screen title={t('invitations.sheetTitle')}>
-        <StateView
-          icon={PrinterIcon}
-          tone="success"
-          title={t('invitations.sheetReadyTitle')}
-          message={t('invitations.sheetReadyMessage')}
-          action={{
-            label: t('invitations.shareSheet'),
-            icon: ShareIcon,
-            isLoading: isSharing,
-            onPress: shareSheet,
-          }}
-        />
-      </Screen>
-    );
-  }
+  if (rows) return <SheetReadyScreen rows={rows} />;
 
   return (
     <Screen title={t('invitations.sheetTitle')} query={query}>
@@ -99,6 +109,7 @@ export function PasswordSheetScreen() {
         <Button
           label={t('invitations.createSheet')}
           icon={PrinterIcon}
+          requiresConnection
           disabled={selection.items.length === 0}
           onPress={confirmation.open}
         />

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StatusBadge } from '../../components/common/Badge';
@@ -48,8 +47,7 @@ function countOpenInvitations(progress) {
 
 export function UserListScreen({ route, navigation }) {
   const { t } = useTranslation();
-  const { status, role } = route.params ?? {};
-  const [search, setSearch] = useState('');
+  const { status, role, search = '' } = route.params ?? {};
   const query = useUsersQuery({ search, status, role });
   const countsQuery = useUserCountsQuery({ search, role });
   const { data: progress } = useInvitationProgressQuery();
@@ -80,7 +78,11 @@ export function UserListScreen({ route, navigation }) {
         </>
       }
     >
-      <SearchBar placeholder={t('users.searchPlaceholder')} onSearch={setSearch}>
+      <SearchBar
+        placeholder={t('users.searchPlaceholder')}
+        search={search}
+        onSearch={(text) => navigation.setParams({ search: text })}
+      >
         <Button
           label={role ? t(`roles.${role}`) : t('fields.role')}
           variant="secondary"

@@ -15,6 +15,7 @@ import {
   useDependentsQuery,
   useSaveDependentMutation,
 } from '../../hooks/dependents';
+import { useNewRecordId } from '../../hooks/useNewRecordId';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import {
   finishedUploadsSchema,
@@ -40,6 +41,7 @@ function buildReturnAction({ id }) {
 export function DependentFormScreen({ route }) {
   const { dependent: openedDependent = BLANK_DEPENDENT, returnsToRequest } = route.params;
   const { t } = useTranslation();
+  const newId = useNewRecordId();
   const today = useToday();
   const saveDependent = useSaveDependentMutation();
   const deleteDependent = useDeleteDependentMutation();
@@ -60,7 +62,7 @@ export function DependentFormScreen({ route }) {
       uploads: [],
     },
     saveRecord: ({ documents, uploads, ...fields }) =>
-      saveDependent({ id, ...fields, documentId: documents[0]?.id ?? null }),
+      saveDependent({ id: id ?? newId, ...fields, documentId: documents[0]?.id ?? null }),
     buildExitAction: returnsToRequest ? buildReturnAction : undefined,
   });
 

@@ -21,7 +21,7 @@ import { CalendarClockIcon } from '../../theme/icons';
 import { statusTones } from '../../theme/tokens';
 import { formatTimestamp } from '../../utils/dateFormat';
 import { formatHours, formatNumber } from '../../utils/numbers';
-import { REQUEST_TYPES, STATUSES_BY_ACTION } from '../../utils/requestText';
+import { REQUEST_TYPE_NAMES, STATUSES_BY_ACTION } from '../../utils/requestText';
 
 const COUNTED_STATUSES = ['draft', 'submitted', 'returned', 'approved', 'rejected', 'processed'];
 const GAUGE_SIZE = 72;
@@ -99,7 +99,7 @@ export function EmployeeHomeScreen({ navigation }) {
           <Prompts dashboard={dashboard} />
           <StatusCounts statusCounts={dashboard.statusCounts} />
           <TileSection title={t('requests.new')}>
-            {REQUEST_TYPES.map((type) => (
+            {REQUEST_TYPE_NAMES.map((type) => (
               <Tile
                 key={type}
                 icon={ITEM_TYPE_ICONS[type]}

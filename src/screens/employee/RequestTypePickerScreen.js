@@ -11,7 +11,7 @@ import { useRequestLimitsQuery } from '../../hooks/requests';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { ITEM_TYPE_ICONS } from '../../theme/appearances';
 import { sizes, spacing } from '../../theme/tokens';
-import { REQUEST_TYPES } from '../../utils/requestText';
+import { REQUEST_TYPE_NAMES } from '../../utils/requestText';
 
 export function RequestTypePickerScreen({ navigation }) {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function RequestTypePickerScreen({ navigation }) {
   return (
     <Screen title={t('requests.new')}>
       <ScrollBody>
-        {REQUEST_TYPES.map((type) => (
+        {REQUEST_TYPE_NAMES.map((type) => (
           <Card key={type} style={styles.card}>
             <ListRow
               leading={<IconCircle icon={ITEM_TYPE_ICONS[type]} size={sizes.control} />}

@@ -94,7 +94,7 @@ export const httpClient = {
   post: (url, data) => sendAuthenticatedCall({ method: 'post', url, data }),
   put: (url, data) => sendAuthenticatedCall({ method: 'put', url, data }),
   delete: (url, params) => sendAuthenticatedCall({ method: 'delete', url, params }),
-  /** Updates the record if it has an id, and creates it otherwise. */
-  save: (url, { id, ...data }) =>
-    id ? httpClient.put(`${url}/${id}`, data) : httpClient.post(url, data),
+  /** Updates the record if it has a version, and creates it otherwise. */
+  save: (url, record) =>
+    record.version ? httpClient.put(`${url}/${record.id}`, record) : httpClient.post(url, record),
 };

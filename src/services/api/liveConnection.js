@@ -6,7 +6,7 @@ const MIN_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
 /** Exponential backoff. The jitter keeps a whole camp from reconnecting at the same instant. */
-export function getReconnectDelay(failureCount) {
+function getReconnectDelay(failureCount) {
   const delay = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
   return delay * (0.5 + Math.random() / 2);
 }

@@ -30,7 +30,7 @@ export function inviteUser(body) {
 }
 
 /** @returns {Promise<Schema.UserDetail>} */
-export function updateUser({ id, ...body }) {
+export function editUser({ id, ...body }) {
   return httpClient.put(`/users/${id}`, body);
 }
 

@@ -23,7 +23,7 @@ function convertPhotoResult(result) {
 }
 
 /** @returns {Promise<PickResult>} */
-export async function capturePhoto() {
+export async function pickFromCamera() {
   const permission = await ImagePicker.requestCameraPermissionsAsync();
   if (!permission.granted) return { status: 'denied' };
   try {
@@ -39,7 +39,7 @@ export async function capturePhoto() {
  * Opens the system photo picker, which needs no permission.
  * @returns {Promise<PickResult>}
  */
-export async function pickPhoto() {
+export async function pickFromGallery() {
   return convertPhotoResult(
     await waitForDismissal(ImagePicker.launchImageLibraryAsync(PHOTO_OPTIONS)),
   );

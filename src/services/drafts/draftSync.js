@@ -37,22 +37,23 @@ async function writeDraft(draft) {
   }
 }
 
-async function uploadLatestContent(id) {
+async function uploadLatestContent(id, cacheRecord) {
   const draft = getDraft(id);
   const record = await writeDraft(draft);
 
   const currentDraft = getDraft(id);
   if (currentDraft && currentDraft.content !== draft.content) {
     updateDraft(id, { baseVersion: record.version });
-    return uploadLatestContent(id);
+    return uploadLatestContent(id, cacheRecord);
   }
+  cacheRecord(record);
   removeDraft(id);
   return record;
 }
 
-async function runSync(id, syncKey) {
+async function runSync(id, cacheRecord, syncKey) {
   try {
-    return await uploadLatestContent(id);
+    return await uploadLatestContent(id, cacheRecord);
   } catch (error) {
     const { code, params } = Object.values(error.fields ?? {})[0] ?? error;
     if (!error.isTransient) updateDraft(id, { failure: { code, params } });
@@ -65,9 +66,10 @@ async function runSync(id, syncKey) {
 /**
  * Uploads the queued draft and resolves to the server's record. The draft leaves the queue only
  * when the server holds its latest content. A refused draft stays, marked with its failure.
+ * `cacheRecord` runs just before the draft leaves, so that no screen is without both.
  */
-export function syncDraft(id) {
+export function syncDraft(id, cacheRecord) {
   const syncKey = `${getSignedInUserId()}:${id}`;
-  if (!activeSyncs.has(syncKey)) activeSyncs.set(syncKey, runSync(id, syncKey));
+  if (!activeSyncs.has(syncKey)) activeSyncs.set(syncKey, runSync(id, cacheRecord, syncKey));
   return activeSyncs.get(syncKey);
 }

@@ -12,6 +12,7 @@ import {
   clients,
   logins,
   postAction,
+  standIn,
   submitRequest,
   submitVacation,
   submitWeek,
@@ -139,4 +140,17 @@ test('the payroll workbook is shared after its summary', async () => {
       expect.objectContaining({ name: 'payroll-2026-12.xlsx' }),
     ),
   );
+});
+
+test('a lost response to an adjustment, then Retry, adjusts once', async () => {
+  await renderTab(logins.admin, 'Users');
+  await pressButtons(/Imran Khan/, 'Vacation Balance', 'Adjust balance');
+  await enterText('Days', '5');
+  await enterText('Reason', 'Worked on Eid');
+  await standIn.addFault({ mode: 'lose_response', method: 'POST', callCount: 1 });
+
+  await pressButtons('Save', 'Retry');
+
+  await screen.findByText('Balance adjusted');
+  expect(await clients.employee.get('/vacation/balance')).toMatchObject({ available: 35 });
 });

@@ -7,6 +7,7 @@ import {
   prepareFile,
   pressButtons,
   pressControl,
+  renderApp,
   renderTab,
   restartApp,
   submitCredentials,
@@ -19,7 +20,7 @@ import {
   standIn,
   submitVacation,
   submitWeek,
-  updateUser,
+  editUser,
 } from '../../../../dev/testing/testServer';
 
 async function previewImport(rows) {
@@ -79,7 +80,7 @@ test('Invite shows a duplicate employee number on its field', async () => {
 test("the replacement gets a deactivated approver's pending items", async () => {
   await submitVacation(clients.employee);
   await submitWeek(clients.employee);
-  await updateUser(logins.colleague, { role: 'approver' });
+  await editUser(logins.colleague, { role: 'approver' });
   await renderTab(logins.admin, 'Users');
 
   await pressButtons(/Omar Said/, 'Deactivate', 'Who takes over Omar’s people?');
@@ -131,4 +132,17 @@ test('imported users are invited in a separate step that shows its progress', as
   await standIn.runJobs();
 
   expect(await screen.findByLabelText('Sent 1')).toBeOnTheScreen();
+});
+
+test("a restored form keeps another administrator's changes to other fields", async () => {
+  const { device } = await renderTab(logins.admin, 'Users');
+  await pressButtons(/Imran Khan/, 'Edit');
+  await enterText('Full name', 'Imran Ali Khan');
+  screen.unmount();
+  await editUser(logins.employee, { employeeNumber: '09999' });
+
+  renderApp(device);
+
+  expect(await screen.findByDisplayValue('09999')).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue('Imran Ali Khan')).toBeOnTheScreen();
 });

@@ -2,10 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   enterText,
+  openTab,
   pressButtons,
   pressControl,
   renderApp,
   renderProfileLink,
+  renderTab,
   restartApp,
   submitCredentials,
 } from '../../../../dev/testing/testApp';
@@ -15,11 +17,12 @@ import {
   logins,
   readMailedCode,
   standIn,
-  updateUser,
+  editUser,
 } from '../../../../dev/testing/testServer';
+import { transport } from '../../../services/api/transport';
 
 async function openCodeScreen() {
-  await updateUser(logins.employee, { requiresOneTimeCode: true });
+  await editUser(logins.employee, { requiresOneTimeCode: true });
   renderApp();
   await submitCredentials(logins.employee);
   await screen.findByText('Enter Code');
@@ -119,4 +122,16 @@ test("a language chosen in Profile becomes the language of the user's mail", asy
   await waitFor(async () =>
     expect(await clients.employee.get('/account')).toMatchObject({ language: 'ar' }),
   );
+});
+
+test('a language chosen on another phone is not written back', async () => {
+  await renderTab(logins.employee, 'Profile');
+  const sendRequest = jest.spyOn(transport, 'request');
+
+  await editUser(logins.employee, { fullName: 'Imran Ali', language: 'ar' });
+  await screen.findByText('Imran Ali');
+  await openTab('Requests');
+  await screen.findByRole('radio', { name: 'All 0' });
+
+  expect(sendRequest).not.toHaveBeenCalledWith(expect.objectContaining({ method: 'put' }));
 });

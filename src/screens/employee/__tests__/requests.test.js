@@ -50,7 +50,7 @@ test('a business trip is submitted with its advance', async () => {
 
   await pressButtons('Submit');
 
-  expect(await screen.findByText('1,500.5 SAR')).toBeOnTheScreen();
+  expect(await screen.findByText('1,500.50 SAR')).toBeOnTheScreen();
 });
 
 test('Save Draft refuses an ambiguous number instead of dropping it', async () => {

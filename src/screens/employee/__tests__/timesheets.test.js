@@ -113,3 +113,12 @@ test('a returned week shows the comment and can be resubmitted', async () => {
     { status: 'submitted', totalHours: 39 },
   ]);
 });
+
+test('submitting a week without hours asks first', async () => {
+  await advanceClocks({ minutes: 6 * 24 * 60 });
+  await renderCurrentWeek();
+
+  await pressButtons('Submit');
+
+  expect(await screen.findByText('Submit a week with no hours?')).toBeOnTheScreen();
+});

@@ -1,7 +1,7 @@
 import * as DocumentPicker from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 
-import { capturePhoto, pickFile, pickPhoto, recoverPhoto } from '../pickers';
+import { pickFromCamera, pickFile, pickFromGallery, recoverPhoto } from '../pickers';
 
 jest.mock('expo-document-picker');
 jest.mock('expo-image-picker');
@@ -20,24 +20,24 @@ test.each([
   [true, PHOTO_RESULT, PICKED_PHOTO],
   [true, CANCELED_RESULT, { status: 'cancelled' }],
   [false, PHOTO_RESULT, { status: 'denied' }],
-])('capturePhoto with granted=%s converts %j', async (granted, result, expectedResult) => {
+])('pickFromCamera with granted=%s converts %j', async (granted, result, expectedResult) => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted });
   ImagePicker.launchCameraAsync.mockResolvedValue(result);
 
-  expect(await capturePhoto()).toEqual(expectedResult);
+  expect(await pickFromCamera()).toEqual(expectedResult);
 });
 
-test('capturePhoto reports refused storage access as denied', async () => {
+test('pickFromCamera reports refused storage access as denied', async () => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   ImagePicker.launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
 
-  expect(await capturePhoto()).toEqual({ status: 'denied' });
+  expect(await pickFromCamera()).toEqual({ status: 'denied' });
 });
 
-test('pickPhoto returns the chosen photo without asking for a permission', async () => {
+test('pickFromGallery returns the chosen photo without asking for a permission', async () => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue(PHOTO_RESULT);
 
-  expect(await pickPhoto()).toEqual(PICKED_PHOTO);
+  expect(await pickFromGallery()).toEqual(PICKED_PHOTO);
   expect(ImagePicker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
 });
 
