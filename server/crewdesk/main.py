@@ -5,6 +5,7 @@ from fastapi import FastAPI
 
 from crewdesk.background import run_background_services
 from crewdesk.core.body_limit import BodyLimitMiddleware
+from crewdesk.core.cache_control import NoStoreMiddleware
 from crewdesk.core.error_handlers import register_error_handlers
 from crewdesk.core.errors import ErrorResponse
 from crewdesk.core.logs import RequestLogMiddleware, configure_logging
@@ -38,6 +39,7 @@ def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -
     )
     app.state.resources = create_resources(settings, mailer or SmtpMailer(settings))
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:

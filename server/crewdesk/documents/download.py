@@ -26,6 +26,5 @@ async def build_file_response(document: Document, storage_directory: Path) -> St
             "Content-Length": str(document.size_bytes),
             "Content-Disposition": f"attachment; filename*=UTF-8''{encoded_name}",
             "X-Content-Type-Options": "nosniff",
-            "Cache-Control": "no-store",
         },
     )

@@ -7,8 +7,5 @@ class WorkbookResponse(Response):
 
 def build_workbook_response(content: bytes, file_name: str) -> WorkbookResponse:
     """`file_name` is not escaped, so it must not contain user input."""
-    headers = {
-        "Content-Disposition": f'attachment; filename="{file_name}"',
-        "Cache-Control": "no-store",
-    }
+    headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
     return WorkbookResponse(content, headers=headers)
