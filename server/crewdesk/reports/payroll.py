@@ -69,6 +69,7 @@ def select_weeks_by_user(open_weeks: Subquery) -> Subquery:
             open_weeks.c.user_id,
             func.count().filter(is_missing).label("missing_week_count"),
             func.count().filter(~is_missing).label("unapproved_week_count"),
+            func.min(open_weeks.c.week_start).filter(is_missing).label("first_missing_week_start"),
             statuses_by_week.label("statuses_by_week"),
         )
         .group_by(open_weeks.c.user_id)
@@ -92,6 +93,7 @@ async def select_payroll(
             User.full_name,
             *(func.coalesce(amount, 0).label(amount.name) for amount in amounts),
             weeks.c.statuses_by_week,
+            weeks.c.first_missing_week_start,
         )
         .outerjoin_from(User, hours, hours.c.user_id == User.id)
         .outerjoin(leave, leave.c.user_id == User.id)
@@ -114,6 +116,7 @@ async def get_payroll_summary(
     amounts = payroll.c[*HOUR_COLUMNS, *LEAVE_COLUMNS, *WEEK_COUNT_COLUMNS]
     statement = select(
         func.count().label("employee_count"),
+        func.min(payroll.c.first_missing_week_start).label("first_missing_week_start"),
         *(sum_values(amount).label(amount.name) for amount in amounts),
     )
     totals = (await session.execute(statement)).one()

@@ -13,6 +13,7 @@ class PayrollSummary(ApiModel):
     sick_leave_days: JsonDecimal
     unpaid_leave_days: JsonDecimal
     missing_week_count: int = Field(description="Ended weeks with no timesheet or only a draft.")
+    first_missing_week_start: date | None
     unapproved_week_count: int = Field(description="Submitted or returned weeks.")
     incomplete_from_date: date | None = Field(
         description="The first working date in a week that has not ended; null if there is none."

@@ -50,7 +50,11 @@ export function PayrollReport({ month }) {
               <Notice
                 icon={CalendarOffIcon}
                 title={t('team.missingCount', { count: summary.missingWeekCount })}
-                onPress={() => navigation.navigate('MissingTimesheets')}
+                onPress={() =>
+                  navigation.navigate('MissingTimesheets', {
+                    weekStart: summary.firstMissingWeekStart,
+                  })
+                }
               />
             )}
             {summary.unapprovedWeekCount > 0 && (

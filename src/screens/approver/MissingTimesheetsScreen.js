@@ -13,10 +13,10 @@ import { addDays, DAYS_PER_WEEK } from '../../utils/calendar';
 import { formatWeek } from '../../utils/dateFormat';
 import { formatEmployeeNumber } from '../../utils/text';
 
-export function MissingTimesheetsScreen() {
+export function MissingTimesheetsScreen({ route }) {
   const { t } = useTranslation();
   const lastWeekStart = addDays(useWeekStart(), -DAYS_PER_WEEK);
-  const [weekStart, setWeekStart] = useState(lastWeekStart);
+  const [weekStart, setWeekStart] = useState(route.params?.weekStart ?? lastWeekStart);
   const query = useMissingTimesheetsQuery(weekStart);
 
   return (

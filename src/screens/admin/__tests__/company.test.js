@@ -154,3 +154,12 @@ test('a lost response to an adjustment, then Retry, adjusts once', async () => {
   await screen.findByText('Balance adjusted');
   expect(await clients.employee.get('/vacation/balance')).toMatchObject({ available: 35 });
 });
+
+test("payroll links to the month's first missing week", async () => {
+  await advanceClocks({ minutes: 35 * 24 * 60 });
+  await renderSignedInApp(logins.admin);
+
+  await pressButtons('Reports', /timesheets are missing/);
+
+  expect(await screen.findByText('10–16 Jan')).toBeOnTheScreen();
+});
