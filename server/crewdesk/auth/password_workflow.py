@@ -13,7 +13,7 @@ from crewdesk.auth.sessions import check_user_enabled, create_auth_session, revo
 from crewdesk.auth.throttling import clear_throttles
 from crewdesk.events.publisher import ResourceName, publish_change
 from crewdesk.users.access import lock_user, lock_users
-from crewdesk.users.models import User, UserStatus
+from crewdesk.users.models import Role, User, UserStatus
 from crewdesk.users.reassignment import reassign_submitted_items
 
 
@@ -39,6 +39,9 @@ async def set_password(session: AsyncSession, challenge_id: UUID, password: str)
     if is_first_sign_in:
         # While an approver is invited, their users' items are assigned to the administrators.
         await reassign_submitted_items(session, user.contractor_id, is_assigned)
+    if is_first_sign_in and user.role != Role.EMPLOYEE:
+        # The accounts of the assigned users now name their approver.
+        publish_change(session, ResourceName.USER, None, contractor_id=user.contractor_id)
     return await create_auth_session(session, user)
 
 
