@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from crewdesk.candidates.models import CandidateStage
+from crewdesk.core.idempotency import NewRecordId
 from crewdesk.core.limits import MAX_BULK_ITEM_COUNT
 from crewdesk.core.schemas import ApiModel, FreeText, RequiredShortText, ShortText, VersionBody
 from crewdesk.documents.schemas import DocumentSummary
@@ -19,7 +20,7 @@ class CandidateAction(StrEnum):
     HIRE = auto()
 
 
-class CandidateCreateBody(ApiModel):
+class CandidateBody(ApiModel):
     full_name: RequiredShortText
     email: EmailAddress | None = None
     phone: ShortText | None = None
@@ -33,7 +34,11 @@ class CandidateCreateBody(ApiModel):
     )
 
 
-class CandidateUpdateBody(CandidateCreateBody, VersionBody):
+class CandidateCreateBody(CandidateBody):
+    id: NewRecordId = None
+
+
+class CandidateUpdateBody(CandidateBody, VersionBody):
     stage: CandidateStage
 
 

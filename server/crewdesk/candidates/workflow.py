@@ -10,9 +10,11 @@ from sqlalchemy.orm.attributes import flag_modified
 
 from crewdesk.candidates.hiring import check_not_linked
 from crewdesk.candidates.models import Candidate, CandidateStage
-from crewdesk.candidates.schemas import CandidateCreateBody, CandidateUpdateBody
+from crewdesk.candidates.schemas import CandidateBody, CandidateCreateBody, CandidateUpdateBody
 from crewdesk.candidates.service import publish_candidate_change
 from crewdesk.core.errors import NotFoundError
+from crewdesk.core.idempotency import find_created_record
+from crewdesk.core.models import FIRST_VERSION
 from crewdesk.documents.models import Document
 from crewdesk.documents.renewals import reset_predecessor_flags
 from crewdesk.documents.service import (
@@ -23,7 +25,7 @@ from crewdesk.documents.service import (
 from crewdesk.users.models import User
 
 
-def apply_candidate_fields(candidate: Candidate, body: CandidateCreateBody) -> None:
+def apply_candidate_fields(candidate: Candidate, body: CandidateBody) -> None:
     candidate.full_name = body.full_name
     candidate.email = body.email
     candidate.phone = body.phone or None
@@ -62,7 +64,13 @@ async def attach_documents(
 async def create_candidate(
     session: AsyncSession, actor: User, body: CandidateCreateBody
 ) -> Candidate:
-    candidate = Candidate(contractor_id=actor.contractor_id)
+    is_in_contractor = Candidate.contractor_id == actor.contractor_id
+    if candidate := await find_created_record(
+        session, Candidate, body.id, scope_filter=is_in_contractor
+    ):
+        candidate.check_version(FIRST_VERSION)
+    else:
+        candidate = Candidate(id=body.id, contractor_id=actor.contractor_id)
     apply_candidate_fields(candidate, body)
     session.add(candidate)
     await session.flush()

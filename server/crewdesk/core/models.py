@@ -11,6 +11,8 @@ from sqlalchemy.orm import DeclarativeBase, Mapped, declared_attr, mapped_column
 from crewdesk.core.error_codes import ErrorCode
 from crewdesk.core.errors import ConflictError
 
+FIRST_VERSION = 1
+
 JsonObject = dict[str, Any]
 
 
@@ -50,7 +52,7 @@ class VersionedRecord(Record):
 
     __abstract__ = True
 
-    version: Mapped[int] = mapped_column(default=1)
+    version: Mapped[int] = mapped_column(default=FIRST_VERSION)
 
     @declared_attr.directive
     @classmethod

@@ -8,7 +8,7 @@ from crewdesk.core.pagination import Page, PageQuery
 from crewdesk.core.resources import DatabaseSession
 from crewdesk.core.schemas import Version
 from crewdesk.dependents import service, workflow
-from crewdesk.dependents.schemas import DependentBody, DependentDetail, DependentUpdateBody
+from crewdesk.dependents.schemas import DependentCreateBody, DependentDetail, DependentUpdateBody
 from crewdesk.users.access import get_visible_user
 from crewdesk.users.fields import UserIdQuery
 
@@ -26,7 +26,7 @@ async def list_dependents(
 
 @router.post("", status_code=HTTPStatus.CREATED)
 async def create_dependent(
-    body: DependentBody, session: DatabaseSession, actor: CurrentUser
+    body: DependentCreateBody, session: DatabaseSession, actor: CurrentUser
 ) -> DependentDetail:
     dependent = await workflow.create_dependent(session, actor, body)
     return service.build_dependent_detail(dependent, actor)

@@ -1,6 +1,7 @@
 from datetime import date
 from uuid import UUID
 
+from crewdesk.core.idempotency import NewRecordId
 from crewdesk.core.schemas import ApiModel, CalendarDate, RequiredShortText, VersionBody
 from crewdesk.decisions.models import Action
 from crewdesk.dependents.models import Relation
@@ -12,6 +13,10 @@ class DependentBody(ApiModel):
     relation: Relation
     birth_date: CalendarDate
     document_id: UUID | None = None
+
+
+class DependentCreateBody(DependentBody):
+    id: NewRecordId = None
 
 
 class DependentUpdateBody(DependentBody, VersionBody):

@@ -8,10 +8,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from crewdesk.core.clock import get_current_time
 from crewdesk.core.error_codes import ErrorCode
 from crewdesk.core.errors import BusinessRuleError, ConflictError, ForbiddenError, NotFoundError
+from crewdesk.core.idempotency import find_created_record
+from crewdesk.core.models import FIRST_VERSION
 from crewdesk.decisions.models import Action
 from crewdesk.dependents.models import Dependent
-from crewdesk.dependents.schemas import DependentBody, DependentUpdateBody
-from crewdesk.dependents.service import list_allowed_actions
+from crewdesk.dependents.schemas import DependentBody, DependentCreateBody, DependentUpdateBody
+from crewdesk.dependents.service import get_visible_dependent, list_allowed_actions
 from crewdesk.documents.models import Document
 from crewdesk.documents.renewals import reset_predecessor_flags
 from crewdesk.documents.service import publish_document_change
@@ -80,8 +82,17 @@ async def save_dependent(
     publish_dependent_change(session, dependent, owner)
 
 
-async def create_dependent(session: AsyncSession, actor: User, body: DependentBody) -> Dependent:
-    dependent = Dependent(user_id=actor.id)
+async def create_dependent(
+    session: AsyncSession, actor: User, body: DependentCreateBody
+) -> Dependent:
+    is_own = Dependent.user_id == actor.id
+    if created_dependent := await find_created_record(
+        session, Dependent, body.id, scope_filter=is_own
+    ):
+        dependent = await get_visible_dependent(session, actor, created_dependent.id)
+        dependent.check_version(FIRST_VERSION)
+    else:
+        dependent = Dependent(id=body.id, user_id=actor.id)
     await save_dependent(session, dependent, actor, body)
     return dependent
 

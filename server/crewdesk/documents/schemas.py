@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import UploadFile
 from pydantic import Field, model_validator
 
+from crewdesk.core.idempotency import NewRecordId
 from crewdesk.core.schemas import ApiModel, CalendarDate
 from crewdesk.decisions.models import Action
 from crewdesk.documents.models import DocumentType
@@ -12,6 +13,7 @@ from crewdesk.users.fields import UserReference
 
 
 class DocumentUploadForm(ApiModel):
+    id: NewRecordId = None
     file: UploadFile
     doc_type: DocumentType
     expiry_date: CalendarDate | None = None

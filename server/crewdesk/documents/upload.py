@@ -6,11 +6,12 @@ This workflow commits its own transaction, because the outcome decides whether t
 import asyncio
 from pathlib import Path
 
-from sqlalchemy import exists, select
+from sqlalchemy import and_, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewdesk.candidates.hiring import lock_unlinked_candidate
 from crewdesk.core.errors import NotFoundError
+from crewdesk.core.idempotency import find_created_record
 from crewdesk.documents import service, storage, validation
 from crewdesk.documents.models import Document
 from crewdesk.documents.schemas import DocumentDetail, DocumentUploadForm
@@ -24,6 +25,7 @@ async def build_document(actor: User, form: DocumentUploadForm) -> Document:
     file_name = validation.parse_file_name(form.file.filename)
     validation.validate_file_extension(file_name, mime_type)
     return Document(
+        id=form.id,
         contractor_id=actor.contractor_id,
         owner_id=None if form.candidate_id else actor.id,
         candidate_id=form.candidate_id,
@@ -46,6 +48,20 @@ async def reconcile_pending_file(
         await asyncio.to_thread(storage.delete_files, storage_directory, [storage_key])
 
 
+async def insert_document(session: AsyncSession, actor: User, document: Document) -> None:
+    """Insert `document`, unless an earlier upload with its id has done so."""
+    is_same_holder = and_(
+        Document.contractor_id == document.contractor_id, Document.owner_id == document.owner_id
+    )
+    if await find_created_record(session, Document, document.id, scope_filter=is_same_holder):
+        return
+    if document.candidate_id:
+        await lock_unlinked_candidate(session, actor, document.candidate_id)
+    session.add(document)
+    await session.flush()
+    service.publish_document_change(session, document)
+
+
 async def create_document(
     session: AsyncSession, actor: User, form: DocumentUploadForm, storage_directory: Path
 ) -> DocumentDetail:
@@ -57,11 +73,7 @@ async def create_document(
     storage_key = await storage.write_pending_file(storage_directory, form.file)
     document.storage_key = storage_key
     try:
-        if form.candidate_id:
-            await lock_unlinked_candidate(session, actor, form.candidate_id)
-        session.add(document)
-        await session.flush()
-        service.publish_document_change(session, document)
+        await insert_document(session, actor, document)
         detail = await service.get_document_detail(session, actor, document.id)
         await session.commit()
     except Exception:
@@ -69,5 +81,5 @@ async def create_document(
         # A connection that fails during COMMIT may have committed the row nevertheless.
         await reconcile_pending_file(session, storage_directory, storage_key)
         raise
-    await asyncio.to_thread(storage.delete_pending_marker, storage_directory, storage_key)
+    await reconcile_pending_file(session, storage_directory, storage_key)
     return detail

@@ -8,6 +8,7 @@ from pydantic import Field, field_validator
 from pydantic_core import PydanticCustomError
 
 from crewdesk.core.error_codes import ErrorCode
+from crewdesk.core.idempotency import NewRecordId
 from crewdesk.core.schemas import ApiModel, JsonDecimal, Quantity, RequiredFreeText
 from crewdesk.users.fields import validate_entitlement_step
 from crewdesk.vacation.models import LedgerKind
@@ -54,6 +55,7 @@ class LedgerEntrySummary(ApiModel):
 
 
 class AdjustmentBody(ApiModel):
+    id: NewRecordId = None
     user_id: UUID
     days: Annotated[Quantity, Field(ge=-MAX_ADJUSTMENT_DAYS, le=MAX_ADJUSTMENT_DAYS)]
     reason: RequiredFreeText

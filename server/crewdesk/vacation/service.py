@@ -5,6 +5,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewdesk.audit.models import AuditEvent
 from crewdesk.audit.recorder import record_audit_entry
+from crewdesk.core.error_codes import ErrorCode
+from crewdesk.core.errors import ConflictError
+from crewdesk.core.idempotency import find_created_record
 from crewdesk.core.pagination import Page, PageParams, fetch_page
 from crewdesk.requests.models import ServiceRequest
 from crewdesk.users.access import get_visible_user, lock_user
@@ -60,8 +63,19 @@ async def list_ledger_entries(
 async def adjust_balance(session: AsyncSession, actor: User, body: AdjustmentBody) -> LedgerEntry:
     user = await get_visible_user(session, actor, body.user_id)
     await lock_user(session, user)
+    entry = await find_created_record(
+        session, LedgerEntry, body.id, scope_filter=LedgerEntry.user_id == user.id
+    )
+    if entry and entry.days != body.days:
+        raise ConflictError(
+            ErrorCode.VERSION_CONFLICT, f"adjustment id={body.id} exists with days={entry.days}"
+        )
+    if entry:
+        return entry
+
     balance = await get_vacation_balance(session, user)
     entry = LedgerEntry(
+        id=body.id,
         user_id=user.id,
         year=actor.contractor.today.year,
         kind=LedgerKind.ADJUSTMENT,
