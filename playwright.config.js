@@ -35,5 +35,9 @@ module.exports = defineConfig({
     viewport: VIEWPORTS[0],
     launchOptions: { executablePath: findChromium() },
   },
-  projects: [{ name: 'journeys', testDir: 'e2e/journeys' }, ...screenshotProjects],
+  projects: [
+    { name: 'journeys', testDir: 'e2e/journeys' },
+    { name: 'benchmark', testDir: 'e2e/benchmark' },
+    ...screenshotProjects,
+  ],
 });
