@@ -25,5 +25,8 @@ async def count_unread_notifications(session: DatabaseSession, actor: CurrentUse
 async def mark_notifications_read(
     body: NotificationReadBody, session: DatabaseSession, actor: CurrentUser
 ) -> UnreadCount:
-    await service.mark_notifications_read(session, actor, body.ids)
+    if body.ids is None:
+        await service.mark_all_notifications_read(session, actor)
+    else:
+        await service.mark_notifications_read(session, actor, body.ids)
     return UnreadCount(count=await service.count_unread(session, actor))

@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import JSONB, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewdesk.core.clock import get_current_time
+from crewdesk.core.errors import NotFoundError
 from crewdesk.core.models import JsonObject
 from crewdesk.core.pagination import Page, PageParams, fetch_page
 from crewdesk.events.publisher import ResourceName, publish_change
@@ -95,16 +96,24 @@ async def count_unread(session: AsyncSession, user: User) -> int:
     return result.scalar_one()
 
 
-async def mark_notifications_read(
-    session: AsyncSession, user: User, notification_ids: Sequence[UUID] | None
-) -> None:
-    """Mark the notifications of `user` with `notification_ids`, or all of them when it is None."""
-    statement = (
+async def mark_all_notifications_read(session: AsyncSession, user: User) -> None:
+    await session.execute(
         update(Notification)
         .where(Notification.user_id == user.id, Notification.read_at.is_(None))
         .values(read_at=get_current_time())
     )
-    if notification_ids is not None:
-        statement = statement.where(Notification.id.in_(notification_ids))
-    await session.execute(statement)
+    publish_notification_changes(session, user.contractor_id, [user.id])
+
+
+async def mark_notifications_read(
+    session: AsyncSession, user: User, notification_ids: Sequence[UUID]
+) -> None:
+    owned_ids = await session.scalars(
+        update(Notification)
+        .where(Notification.user_id == user.id, Notification.id.in_(notification_ids))
+        .values(read_at=func.coalesce(Notification.read_at, get_current_time()))
+        .returning(Notification.id)
+    )
+    if unknown_ids := set(notification_ids) - set(owned_ids):
+        raise NotFoundError("notification", unknown_ids.pop())
     publish_notification_changes(session, user.contractor_id, [user.id])

@@ -27,7 +27,18 @@ async def test_only_null_marks_all(approver_client, ids, expected_count):
     assert response.json() == {"count": expected_count}
 
 
-async def test_read_ignores_ids_of_another_user(admin_client, approver_client, notification_ids):
-    await admin_client.post("/notifications/read", json={"ids": notification_ids})
+async def test_id_of_another_user_is_not_found(admin_client, approver_client, notification_ids):
+    response = await admin_client.post("/notifications/read", json={"ids": notification_ids})
 
+    assert response.status_code == 404
     assert await get_unread_count(approver_client) == 2
+
+
+async def test_repeated_read_keeps_first_read_time(approver_client, notification_ids):
+    await approver_client.post("/notifications/read", json={"ids": notification_ids})
+    notifications = await list_notifications(approver_client)
+
+    response = await approver_client.post("/notifications/read", json={"ids": notification_ids})
+
+    assert response.status_code == 200
+    assert await list_notifications(approver_client) == notifications
