@@ -44,7 +44,7 @@ async def claim_document(session: AsyncSession, owner: User, document_id: UUID) 
     document: Document | None = await session.scalar(
         update(Document)
         .where(Document.id == document_id, Document.owner_id == owner.id)
-        .values(is_for_dependent=True)
+        .values(is_for_dependent=True, is_superseded=False)
         .returning(Document)
     )
     if document is None:

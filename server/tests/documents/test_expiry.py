@@ -136,6 +136,19 @@ async def test_dependent_document_does_not_clear_own(employee_client, admin_clie
     assert await list_expiring_ids(admin_client) == [own_id]
 
 
+async def test_flagged_document_is_listed_once_on_a_dependent(
+    employee_client, admin_client, resources
+):
+    document_id = await create_document(
+        employee_client, expiryDate="2027-02-01", isForDependent="true"
+    )
+    await run_job(resources, notify_expiring_documents)
+
+    await create_dependent(employee_client, documentId=document_id)
+
+    assert await list_expiring_ids(admin_client) == [document_id]
+
+
 async def test_documents_of_relatives_do_not_clear_a_dependents(employee_client, admin_client):
     document_id = await create_document(employee_client, expiryDate="2027-02-01")
     await create_dependent(employee_client, documentId=document_id)
