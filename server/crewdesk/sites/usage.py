@@ -28,7 +28,7 @@ async def check_site_code_unused(session: AsyncSession, site: Site) -> None:
     # For EXISTS, PostgreSQL expects an early match and scans the table instead of the GIN index.
     timesheet_count = select(func.count()).where(
         Timesheet.contractor_id == site.contractor_id,
-        literal_column(SITE_CODES_SQL, JSONB).contains([site.code]),
+        literal_column(SITE_CODES_SQL, JSONB).has_key(func.lower(site.code)),
     )
     is_on_timesheet = timesheet_count.scalar_subquery() > 0
     await force_custom_plans(session)

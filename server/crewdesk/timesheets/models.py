@@ -9,7 +9,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from crewdesk.core.models import JsonObject
 from crewdesk.decisions.models import DecidableItem, HistoryRecord
 
-SITE_CODES_SQL = "jsonb_path_query_array(entries, '$[*].\"siteCode\"')"
+# The site codes of the entries, as a JSON array in lower case.
+SITE_CODES_SQL = "(lower(jsonb_path_query_array(entries, '$[*].\"siteCode\"')::text)::jsonb)"
 
 
 class TimesheetStatus(StrEnum):

@@ -3,6 +3,7 @@ import pytest
 from tests.requests.api import create_draft, submit_overtime, submit_request
 from tests.requests.records import build_assignment
 from tests.sites.api import create_site, delete_site, update_site
+from tests.timesheets.api import build_entry, submit_timesheet
 
 REQUESTS_WITH_SITE = [
     ("overtime", {"date": "2027-01-06", "hours": 2}),
@@ -101,3 +102,12 @@ async def test_name_of_used_site_can_change(site, employee_client, admin_client)
     response = await update_site(admin_client, site, name="Jubail plant")
 
     assert response.json()["name"] == "Jubail plant"
+
+
+async def test_timesheet_in_other_case_blocks_delete(admin_client, employee_client):
+    await submit_timesheet(employee_client, entries=[build_entry(siteCode="Jub-02")])
+    site = await create_site(admin_client, "JUB-02")
+
+    response = await delete_site(admin_client, site)
+
+    assert response.status_code == 409

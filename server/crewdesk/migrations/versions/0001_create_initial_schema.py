@@ -649,7 +649,11 @@ def upgrade() -> None:
     op.create_index(
         "ix_timesheets_site_codes",
         "timesheets",
-        [sa.literal_column("jsonb_path_query_array(entries, '$[*].\"siteCode\"')")],
+        [
+            sa.literal_column(
+                "(lower(jsonb_path_query_array(entries, '$[*].\"siteCode\"')::text)::jsonb)"
+            )
+        ],
         unique=False,
         postgresql_using="gin",
     )
