@@ -1,7 +1,21 @@
 """Determines who decides a request or a timesheet."""
 
-from sqlalchemy import ColumnElement, Date, Uuid, and_, bindparam, exists, or_, select
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    Date,
+    ScalarSelect,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    bindparam,
+    exists,
+    or_,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from crewdesk.core.error_codes import ErrorCode
 from crewdesk.core.errors import BusinessRuleError
@@ -14,6 +28,8 @@ from crewdesk.users.models import Role, User, UserStatus
 ACTOR_ID = bindparam("actor_id", type_=Uuid())
 CONTRACTOR_ID = bindparam("actor_contractor_id", type_=Uuid())
 TODAY = bindparam("today", type_=Date())
+
+Approver = aliased(User, name="approver")
 
 
 def build_decider_filter(role: Role, model: type[DecidableItem]) -> ColumnElement[bool]:
@@ -42,6 +58,18 @@ async def is_decider(session: AsyncSession, actor: User, item: DecidableItem) ->
     model = type(item)
     statement = select(exists().where(model.id == item.id, build_decider_filter(actor.role, model)))
     return bool(await session.scalar(statement, build_decider_parameters(actor)))
+
+
+def select_active_approver_id(
+    approver_id: UUID | SQLColumnExpression[UUID | None] | None,
+) -> ScalarSelect[UUID]:
+    """Select `approver_id` if that user is active, and NULL otherwise."""
+    return (
+        select(Approver.id)
+        .where(Approver.id == approver_id, Approver.status == UserStatus.ACTIVE)
+        .correlate_except(Approver)
+        .scalar_subquery()
+    )
 
 
 async def find_active_approver(session: AsyncSession, owner: User) -> User | None:

@@ -7,9 +7,10 @@ from sqlalchemy.orm.attributes import flag_modified
 from crewdesk.core.errors import NotFoundError
 from crewdesk.core.models import JsonObject
 from crewdesk.decisions.models import Action
+from crewdesk.decisions.service import select_active_approver_id
 from crewdesk.requests import service
 from crewdesk.requests.actions import begin_action, publish_request_change
-from crewdesk.requests.models import RequestType, ServiceRequest
+from crewdesk.requests.models import ADMIN_DECIDED_TYPES, RequestType, ServiceRequest
 from crewdesk.requests.payloads import parse_payload
 from crewdesk.requests.rules.insurance import check_dependent_ownership
 from crewdesk.requests.schemas import RequestCreateBody, RequestUpdateBody
@@ -27,13 +28,14 @@ async def create_draft(
     session: AsyncSession, actor: User, body: RequestCreateBody
 ) -> tuple[ServiceRequest, bool]:
     """Return the request with `body.id`, and whether this call created it."""
+    is_for_admins = body.type in ADMIN_DECIDED_TYPES
     created_id = await session.scalar(
         insert(ServiceRequest)
         .values(
             id=body.id,
             contractor_id=actor.contractor_id,
             user_id=actor.id,
-            approver_id=None if body.type == RequestType.INSURANCE else actor.approver_id,
+            approver_id=None if is_for_admins else select_active_approver_id(actor.approver_id),
             type=body.type,
             payload=normalize_payload(body.type, body.payload),
         )

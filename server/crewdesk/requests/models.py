@@ -36,6 +36,8 @@ class LeaveType(StrEnum):
 
 
 MOBILIZATION_TYPES = (RequestType.MOBILIZATION, RequestType.DEMOBILIZATION)
+# A request of these types has no approver_id, whether or not its owner has an approver.
+ADMIN_DECIDED_TYPES = (RequestType.INSURANCE,)
 
 OPEN_STATUSES = (RequestStatus.SUBMITTED, RequestStatus.RETURNED, RequestStatus.APPROVED)
 GRANTED_STATUSES = (RequestStatus.APPROVED, RequestStatus.PROCESSED)

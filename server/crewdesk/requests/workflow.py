@@ -12,7 +12,12 @@ from crewdesk.decisions.models import Action
 from crewdesk.decisions.service import assign_approver
 from crewdesk.requests import service
 from crewdesk.requests.actions import begin_action, complete_action
-from crewdesk.requests.models import MOBILIZATION_TYPES, RequestType, ServiceRequest
+from crewdesk.requests.models import (
+    ADMIN_DECIDED_TYPES,
+    MOBILIZATION_TYPES,
+    RequestType,
+    ServiceRequest,
+)
 from crewdesk.requests.rules.insurance import apply_insurance_rules
 from crewdesk.requests.rules.mobilization import apply_mobilization_rules
 from crewdesk.requests.rules.overtime import apply_overtime_rules
@@ -55,7 +60,7 @@ async def submit_request(
     with session.no_autoflush:
         await apply_submission_rules(session, service_request)
         await assign_approver(
-            session, service_request, is_for_admins=service_request.type == RequestType.INSURANCE
+            session, service_request, is_for_admins=service_request.type in ADMIN_DECIDED_TYPES
         )
         if service_request.number is None:
             service_request.number = await service.allocate_request_number(

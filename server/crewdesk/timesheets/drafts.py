@@ -11,6 +11,7 @@ from crewdesk.core.error_codes import ErrorCode
 from crewdesk.core.errors import ConflictError
 from crewdesk.core.models import JsonObject
 from crewdesk.decisions.models import Action
+from crewdesk.decisions.service import select_active_approver_id
 from crewdesk.timesheets import service
 from crewdesk.timesheets.actions import begin_action, publish_timesheet_change
 from crewdesk.timesheets.models import Timesheet
@@ -40,7 +41,7 @@ async def create_timesheet(
         .values(
             contractor_id=actor.contractor_id,
             user_id=actor.id,
-            approver_id=actor.approver_id,
+            approver_id=select_active_approver_id(actor.approver_id),
             week_start=body.week_start,
             entries=build_stored_entries(body),
             total_hours=sum_regular_hours(body),

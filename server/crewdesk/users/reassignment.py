@@ -4,18 +4,18 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Update, func, select, union_all, update
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from crewdesk.core.database import inline_constant
 from crewdesk.core.error_codes import ErrorCode
 from crewdesk.core.errors import BusinessRuleError
 from crewdesk.decisions.models import DecidableItem
+from crewdesk.decisions.service import select_active_approver_id
 from crewdesk.events.publisher import ResourceName, publish_change
-from crewdesk.requests.models import RequestStatus, RequestType, ServiceRequest
+from crewdesk.requests.models import ADMIN_DECIDED_TYPES, RequestStatus, ServiceRequest
 from crewdesk.timesheets.models import Timesheet, TimesheetStatus
 from crewdesk.users.access import lock_users
 from crewdesk.users.administrators import build_active_admin_filter
-from crewdesk.users.models import User, UserStatus
+from crewdesk.users.models import User
 
 IS_SUBMITTED_REQUEST = ServiceRequest.status == inline_constant(RequestStatus.SUBMITTED)
 IS_SUBMITTED_TIMESHEET = Timesheet.status == inline_constant(TimesheetStatus.SUBMITTED)
@@ -27,13 +27,7 @@ SUBMITTED_ITEMS = union_all(
 
 def build_reassignment(model: type[DecidableItem], owner_filter: ColumnElement[bool]) -> Update:
     """Set approver_id to the owner's active approver, or to NULL, wherever it differs."""
-    approver = aliased(User)
-    active_approver_id = (
-        select(approver.id)
-        .where(approver.id == User.approver_id, approver.status == UserStatus.ACTIVE)
-        .correlate(User)
-        .scalar_subquery()
-    )
+    active_approver_id = select_active_approver_id(User.approver_id)
     return (
         update(model)
         .where(
@@ -57,7 +51,7 @@ async def reassign_submitted_items(
     await lock_users(session, owner_filter)
     statements_by_resource = {
         ResourceName.REQUEST: build_reassignment(ServiceRequest, owner_filter).where(
-            IS_SUBMITTED_REQUEST, ServiceRequest.type != RequestType.INSURANCE
+            IS_SUBMITTED_REQUEST, ServiceRequest.type.not_in(ADMIN_DECIDED_TYPES)
         ),
         ResourceName.TIMESHEET: build_reassignment(Timesheet, owner_filter).where(
             IS_SUBMITTED_TIMESHEET

@@ -1,9 +1,11 @@
 from datetime import date
+from functools import partial
 
 import pytest
 
 from crewdesk.delegations.models import Delegation
-from tests.requests.api import post_action, submit_insurance, submit_overtime
+from tests.requests.api import create_draft, post_action, submit_insurance, submit_overtime
+from tests.timesheets.api import save_timesheet
 
 YESTERDAY, TODAY, TOMORROW = date(2027, 1, 9), date(2027, 1, 10), date(2027, 1, 11)
 
@@ -46,6 +48,21 @@ async def test_admin_decides_when_approver_is_not_active(
     response = await post_action(admin_client, submitted, "approve")
 
     assert (response.json()["status"], response.json()["approverId"]) == ("approved", None)
+
+
+@pytest.mark.parametrize(
+    "save_draft", [partial(create_draft, request_type="travel", payload={}), save_timesheet]
+)
+@pytest.mark.parametrize(("approver_status", "is_assigned"), [("active", True), ("invited", False)])
+async def test_draft_names_only_an_active_approver(
+    factory, contractor, create_client, save_draft, approver_status, is_assigned
+):
+    approver = await factory.create_user(contractor, role="approver", status=approver_status)
+    owner = await factory.create_user(contractor, approver_id=approver.id)
+
+    response = await save_draft(await create_client(owner))
+
+    assert (response.json()["approverId"] is not None) == is_assigned
 
 
 async def test_admin_decides_insurance(employee_client, admin_client):
