@@ -2,8 +2,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewdesk.account.schemas import Account, PreferencesBody
 from crewdesk.decisions.service import find_active_approver
-from crewdesk.events.publisher import ResourceName, publish_change
 from crewdesk.sites.current_site import get_current_site_code
+from crewdesk.users.changes import publish_user_change
 from crewdesk.users.models import User
 from crewdesk.users.schemas import UserAttributes
 
@@ -25,6 +25,4 @@ async def update_preferences(session: AsyncSession, user: User, body: Preference
     if body.receives_notification_mail is not None:
         user.receives_notification_mail = body.receives_notification_mail
     await session.flush()
-    publish_change(
-        session, ResourceName.USER, user.id, contractor_id=user.contractor_id, owner_id=user.id
-    )
+    publish_user_change(session, user)

@@ -13,6 +13,7 @@ from crewdesk.auth.sessions import check_user_enabled, create_auth_session, revo
 from crewdesk.auth.throttling import clear_throttles
 from crewdesk.events.publisher import ResourceName, publish_change
 from crewdesk.users.access import lock_user, lock_users
+from crewdesk.users.changes import publish_user_change
 from crewdesk.users.models import Role, User, UserStatus
 from crewdesk.users.reassignment import reassign_submitted_items
 
@@ -75,6 +76,4 @@ async def complete_password_change(
     await revoke_user_sessions(session, user, except_session_id=except_session_id)
     # Failures against the former password must not delay the first sign-in with the new one.
     await clear_throttles(session, user.email)
-    publish_change(
-        session, ResourceName.USER, user.id, contractor_id=user.contractor_id, owner_id=user.id
-    )
+    publish_user_change(session, user)

@@ -14,6 +14,7 @@ from crewdesk.core.resources import Resources
 from crewdesk.events.publisher import ResourceName, publish_change
 from crewdesk.invitations.models import Invitation, InvitationStatus
 from crewdesk.users.access import lock_user
+from crewdesk.users.changes import publish_user_change
 from crewdesk.users.invitation import render_temporary_password_mail
 from crewdesk.users.models import User, UserStatus
 
@@ -71,9 +72,7 @@ async def attempt_invitation(session: AsyncSession, mailer: Mailer, invitation: 
     else:
         invitation.status = InvitationStatus.SENT
     invitation.undelivered_password_hash = None
-    publish_change(
-        session, ResourceName.USER, user.id, contractor_id=user.contractor_id, owner_id=user.id
-    )
+    publish_user_change(session, user)
 
 
 async def revoke_undelivered_password(session: AsyncSession, invitation: Invitation) -> None:

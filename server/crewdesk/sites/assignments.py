@@ -9,13 +9,13 @@ from uuid import UUID
 from sqlalchemy import delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from crewdesk.events.publisher import ResourceName, publish_change
 from crewdesk.requests.filters import PAYLOAD_SITE_CODE
 from crewdesk.requests.models import RequestStatus, RequestType, ServiceRequest
 from crewdesk.requests.payloads import MobilizationPayload
 from crewdesk.sites.current_site import build_assignment_filter
 from crewdesk.sites.models import SiteAssignment
 from crewdesk.sites.site_codes import build_site_code_filter
+from crewdesk.users.changes import publish_user_change
 
 
 async def update_assignments(session: AsyncSession, service_request: ServiceRequest) -> None:
@@ -28,13 +28,7 @@ async def update_assignments(session: AsyncSession, service_request: ServiceRequ
         await start_assignment(session, user_id, payload.site_code, payload.effective_date)
     else:
         await end_assignment(session, user_id, payload.site_code, payload.effective_date)
-    publish_change(
-        session,
-        ResourceName.USER,
-        user_id,
-        contractor_id=service_request.contractor_id,
-        owner_id=user_id,
-    )
+    publish_user_change(session, service_request.owner)
 
 
 async def start_assignment(

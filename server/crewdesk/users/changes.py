@@ -36,6 +36,10 @@ async def record_user_change(
 ) -> None:
     after = await get_audited_values(session, user)
     record_audit_entry(session, actor, event, user.full_name, before=before, after=after)
+    publish_user_change(session, user)
+
+
+def publish_user_change(session: AsyncSession, user: User) -> None:
     publish_change(
         session, ResourceName.USER, user.id, contractor_id=user.contractor_id, owner_id=user.id
     )
