@@ -1,6 +1,7 @@
+from decimal import Decimal
 from enum import StrEnum
 
-from sqlalchemy import ColumnElement, Text, literal_column, text
+from sqlalchemy import ColumnElement, Text, func, literal_column, text
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
 POOL_SIZE = 10
@@ -48,3 +49,10 @@ async def force_custom_plans(session: AsyncSession) -> None:
 def inline_constant(member: StrEnum) -> ColumnElement[str]:
     """Write `member` into the SQL text, so that a generic plan can use a partial index on it."""
     return literal_column(f"'{member.value}'", Text)
+
+
+def sum_values(
+    values: ColumnElement[Decimal], *conditions: ColumnElement[bool]
+) -> ColumnElement[Decimal]:
+    """Sum `values` over the rows that match `conditions`; 0 when no row matches."""
+    return func.coalesce(func.sum(values).filter(*conditions), 0)

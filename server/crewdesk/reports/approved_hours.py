@@ -17,6 +17,7 @@ from sqlalchemy import (
 )
 
 from crewdesk.contractors.models import Contractor
+from crewdesk.core.database import sum_values
 from crewdesk.reports.month import ReportMonth
 from crewdesk.requests.filters import build_period_filter
 from crewdesk.requests.models import GRANTED_STATUSES, RequestType, ServiceRequest
@@ -66,13 +67,6 @@ def select_approved_hours(contractor: Contractor, month: ReportMonth) -> Subquer
         ),
     )
     return union_all(regular_hours, overtime_hours).subquery()
-
-
-def sum_values(
-    values: ColumnElement[Decimal], *conditions: ColumnElement[bool]
-) -> ColumnElement[Decimal]:
-    """Sum `values` over the rows that match `conditions`; 0 when no row matches."""
-    return func.coalesce(func.sum(values).filter(*conditions), 0)
 
 
 def sum_hours_by_kind(approved_hours: Subquery) -> list[ColumnElement[Decimal]]:

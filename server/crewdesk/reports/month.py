@@ -11,6 +11,7 @@ from crewdesk.auth.dependencies import CurrentAdmin
 from crewdesk.contractors.working_days import get_holiday_dates
 from crewdesk.core.calendar import get_week_start, list_dates, list_working_dates
 from crewdesk.core.resources import DatabaseSession
+from crewdesk.timesheets.weeks import get_current_week_start
 
 MONTH_PATTERN = r"^20[0-9]{2}-(0[1-9]|1[0-2])$"
 
@@ -46,7 +47,7 @@ async def get_report_month(
     dates = list_dates(start_date, end_date)
     holiday_dates = await get_holiday_dates(session, contractor.id, start_date, end_date)
     working_dates = list_working_dates(start_date, end_date, contractor.weekend_days, holiday_dates)
-    current_week_start = get_week_start(contractor.today, contractor.week_start_day)
+    current_week_start = get_current_week_start(contractor)
     incomplete_dates = [day for day in working_dates if day >= current_week_start]
     return ReportMonth(
         start_date=start_date,

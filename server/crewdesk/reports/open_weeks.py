@@ -2,12 +2,10 @@
 
 from sqlalchemy import (
     ColumnElement,
-    Date,
     Subquery,
     Text,
     cast,
     exists,
-    func,
     literal,
     or_,
     select,
@@ -18,8 +16,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from crewdesk.contractors.models import Contractor
 from crewdesk.core.calendar import get_week_start
 from crewdesk.reports.month import ReportMonth
-from crewdesk.timesheets.missing import build_missing_week_filter
+from crewdesk.timesheets.missing import build_join_date_column, build_missing_week_filter
 from crewdesk.timesheets.models import Timesheet, TimesheetStatus
+from crewdesk.timesheets.weeks import get_current_week_start
 from crewdesk.users.models import User
 
 MISSING_STATUS = "missing"
@@ -27,14 +26,14 @@ MISSING_STATUS = "missing"
 
 def build_joined_filter(contractor: Contractor, month: ReportMonth) -> ColumnElement[bool]:
     """Match the users who were created by the last day of `month`."""
-    return cast(func.timezone(contractor.time_zone, User.created_at), Date) <= month.end_date
+    return build_join_date_column(contractor) <= month.end_date
 
 
 async def select_open_weeks(
     session: AsyncSession, contractor: Contractor, month: ReportMonth
 ) -> Subquery:
     """Select user_id, week_start and status, which is a TimesheetStatus or MISSING_STATUS."""
-    current_week_start = get_week_start(contractor.today, contractor.week_start_day)
+    current_week_start = get_current_week_start(contractor)
     unapproved_weeks = select(
         Timesheet.user_id, Timesheet.week_start, cast(Timesheet.status, Text).label("status")
     ).where(

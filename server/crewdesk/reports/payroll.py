@@ -8,7 +8,8 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewdesk.contractors.models import Contractor
-from crewdesk.reports.approved_hours import select_approved_hours, sum_hours_by_kind, sum_values
+from crewdesk.core.database import sum_values
+from crewdesk.reports.approved_hours import select_approved_hours, sum_hours_by_kind
 from crewdesk.reports.month import ReportMonth
 from crewdesk.reports.open_weeks import (
     MISSING_STATUS,

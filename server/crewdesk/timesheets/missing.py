@@ -15,6 +15,10 @@ from crewdesk.timesheets.models import Timesheet, TimesheetStatus
 from crewdesk.users.models import User, UserStatus
 
 
+def build_join_date_column(contractor: Contractor) -> ColumnElement[date]:
+    return cast(func.timezone(contractor.time_zone, User.created_at), Date)
+
+
 async def build_missing_week_filter(
     session: AsyncSession, contractor: Contractor, week_start: date
 ) -> ColumnElement[bool]:
@@ -28,7 +32,7 @@ async def build_missing_week_filter(
     working_dates = list_working_dates(week_start, week_end, contractor.weekend_days, holiday_dates)
 
     working_date = func.unnest(literal(working_dates, ARRAY(Date))).column_valued("working_date")
-    join_date = cast(func.timezone(contractor.time_zone, User.created_at), Date)
+    join_date = build_join_date_column(contractor)
     leave = (
         select(ServiceRequest.id)
         .where(

@@ -3,17 +3,20 @@ from decimal import Decimal
 from sqlalchemy import ColumnElement, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from crewdesk.core.database import sum_values
 from crewdesk.requests.models import LeaveType, RequestStatus, ServiceRequest
 from crewdesk.users.models import User
 from crewdesk.vacation.models import LedgerEntry, LedgerKind
 from crewdesk.vacation.schemas import VacationBalance
 
-
-def sum_ledger_days(*conditions: ColumnElement[bool]) -> ColumnElement[Decimal]:
-    return func.coalesce(func.sum(LedgerEntry.days).filter(*conditions), 0)
-
-
 IS_PAST_YEAR = LedgerEntry.year < bindparam("current_year")
+
+
+def sum_current_days(kind: LedgerKind) -> ColumnElement[Decimal]:
+    """Sum the ledger entries of `kind` in the current and later years."""
+    return sum_values(LedgerEntry.days, ~IS_PAST_YEAR, LedgerEntry.kind == kind)
+
+
 PENDING_DAYS = select(func.coalesce(func.sum(ServiceRequest.days), 0)).where(
     ServiceRequest.user_id == bindparam("user_id"),
     ServiceRequest.status == RequestStatus.SUBMITTED,
@@ -21,10 +24,10 @@ PENDING_DAYS = select(func.coalesce(func.sum(ServiceRequest.days), 0)).where(
 )
 # One statement reads one snapshot, so a concurrent approval is never counted twice or missed.
 BALANCE_STATEMENT = select(
-    sum_ledger_days(~IS_PAST_YEAR, LedgerEntry.kind == LedgerKind.ENTITLEMENT).label("entitlement"),
-    sum_ledger_days(IS_PAST_YEAR).label("carried_over"),
-    sum_ledger_days(~IS_PAST_YEAR, LedgerEntry.kind == LedgerKind.ADJUSTMENT).label("adjustments"),
-    (-sum_ledger_days(~IS_PAST_YEAR, LedgerEntry.kind == LedgerKind.TAKEN)).label("taken"),
+    sum_current_days(LedgerKind.ENTITLEMENT).label("entitlement"),
+    sum_values(LedgerEntry.days, IS_PAST_YEAR).label("carried_over"),
+    sum_current_days(LedgerKind.ADJUSTMENT).label("adjustments"),
+    (-sum_current_days(LedgerKind.TAKEN)).label("taken"),
     PENDING_DAYS.label("pending"),
 ).where(LedgerEntry.user_id == bindparam("user_id"))
 
