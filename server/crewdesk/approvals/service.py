@@ -10,10 +10,11 @@ from crewdesk.approvals.schemas import ApprovalCounts, ApprovalItem, ApprovalKin
 from crewdesk.core.database import inline_constant
 from crewdesk.core.pagination import KeysetQuery, Page, PageParams
 from crewdesk.decisions.service import build_decider_filter, build_decider_parameters
-from crewdesk.requests.models import RequestStatus, ServiceRequest
+from crewdesk.decisions.submitted_items import IS_SUBMITTED_REQUEST, IS_SUBMITTED_TIMESHEET
+from crewdesk.requests.models import ServiceRequest
 from crewdesk.requests.payloads import parse_payload
 from crewdesk.timesheets.flags import TIMESHEET_FLAGS
-from crewdesk.timesheets.models import Timesheet, TimesheetStatus
+from crewdesk.timesheets.models import Timesheet
 from crewdesk.users.fields import UserReference
 from crewdesk.users.models import Role, User
 
@@ -25,14 +26,14 @@ def select_pending_items(role: Role) -> CompoundSelect[*tuple[Any, ...]]:
         Timesheet.version,
         Timesheet.submitted_at,
         inline_constant(ApprovalType.TIMESHEET).label("type"),
-    ).where(Timesheet.status == inline_constant(TimesheetStatus.SUBMITTED))
+    ).where(IS_SUBMITTED_TIMESHEET)
     service_requests = select(
         ServiceRequest.id,
         ServiceRequest.user_id,
         ServiceRequest.version,
         ServiceRequest.submitted_at,
         ServiceRequest.type,
-    ).where(ServiceRequest.status == inline_constant(RequestStatus.SUBMITTED))
+    ).where(IS_SUBMITTED_REQUEST)
     return union_all(
         timesheets.where(build_decider_filter(role, Timesheet)),
         service_requests.where(build_decider_filter(role, ServiceRequest)),

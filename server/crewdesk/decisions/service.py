@@ -21,8 +21,9 @@ from crewdesk.core.error_codes import ErrorCode
 from crewdesk.core.errors import BusinessRuleError
 from crewdesk.decisions.models import DecidableItem
 from crewdesk.users.access import build_represented_filter
-from crewdesk.users.administrators import build_active_admin_filter
+from crewdesk.users.administrators import has_other_active_admin
 from crewdesk.users.models import Role, User, UserStatus
+from crewdesk.users.service import find_approver
 
 # Named parameters let the inbox build its statement once for each role.
 ACTOR_ID = bindparam("actor_id", type_=Uuid())
@@ -73,7 +74,7 @@ def select_active_approver_id(
 
 
 async def find_active_approver(session: AsyncSession, owner: User) -> User | None:
-    approver = await session.get(User, owner.approver_id) if owner.approver_id else None
+    approver = await find_approver(session, owner)
     return approver if approver and approver.status == UserStatus.ACTIVE else None
 
 
@@ -84,10 +85,7 @@ async def assign_approver(
     item.approver = None if is_for_admins else await find_active_approver(session, item.owner)
     if item.approver:
         return
-    other_admin_exists = exists().where(
-        build_active_admin_filter(item.contractor_id), User.id != item.user_id
-    )
-    if not await session.scalar(select(other_admin_exists)):
+    if not await has_other_active_admin(session, item.owner):
         raise BusinessRuleError(
             ErrorCode.NO_DECIDER,
             f"user_id={item.user_id} has no active approver and no other active administrator",

@@ -11,6 +11,7 @@ from crewdesk.notifications.schemas import NotificationParams
 from crewdesk.notifications.service import notify_users
 from crewdesk.requests.models import ServiceRequest
 from crewdesk.timesheets.models import Timesheet
+from crewdesk.users.access import build_current_delegation_filter
 from crewdesk.users.administrators import build_active_admin_filter
 from crewdesk.users.models import User, UserStatus
 
@@ -84,8 +85,7 @@ def build_deciding_user_filter(service_request: ServiceRequest) -> ColumnElement
         select(literal(service_request.approver_id)),
         select(Delegation.delegate_id).where(
             Delegation.approver_id == service_request.approver_id,
-            Delegation.start_date <= today,
-            Delegation.end_date >= today,
+            build_current_delegation_filter(today),
         ),
     )
     return and_(is_eligible, User.id.in_(decider_ids))

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import (
     ColumnElement,
     SQLColumnExpression,
+    and_,
     any_,
     func,
     literal,
@@ -21,6 +22,10 @@ from crewdesk.delegations.models import Delegation
 from crewdesk.users.models import Role, User
 
 
+def build_current_delegation_filter(today: date | ColumnElement[date]) -> ColumnElement[bool]:
+    return and_(Delegation.start_date <= today, Delegation.end_date >= today)
+
+
 def build_represented_filter(
     approver_id: SQLColumnExpression[UUID | None],
     actor_id: ColumnElement[UUID],
@@ -30,9 +35,7 @@ def build_represented_filter(
     approver_ids = union_all(
         select(actor_id),
         select(Delegation.approver_id).where(
-            Delegation.delegate_id == actor_id,
-            Delegation.start_date <= today,
-            Delegation.end_date >= today,
+            Delegation.delegate_id == actor_id, build_current_delegation_filter(today)
         ),
     )
     # Inside an OR, PostgreSQL uses an index for ANY(array) but not for IN (subquery).

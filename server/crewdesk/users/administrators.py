@@ -33,13 +33,17 @@ async def lock_user_administration(session: AsyncSession, actor: User) -> None:
         raise ForbiddenError(f"actor_id={actor.id} was demoted to role={actor.role}")
 
 
-async def is_last_administrator(session: AsyncSession, user: User) -> bool:
-    if user.role != Role.ADMIN or user.status != UserStatus.ACTIVE:
-        return False
+async def has_other_active_admin(session: AsyncSession, user: User) -> bool:
+    """Return whether the contractor of `user` has an active administrator other than `user`."""
     other_admin_exists = exists().where(
         build_active_admin_filter(user.contractor_id), User.id != user.id
     )
-    return not await session.scalar(select(other_admin_exists))
+    return bool(await session.scalar(select(other_admin_exists)))
+
+
+async def is_last_administrator(session: AsyncSession, user: User) -> bool:
+    is_active_admin = user.role == Role.ADMIN and user.status == UserStatus.ACTIVE
+    return is_active_admin and not await has_other_active_admin(session, user)
 
 
 async def check_not_last_administrator(

@@ -3,10 +3,10 @@
 from sqlalchemy import ColumnElement, ScalarSelect, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from crewdesk.decisions.submitted_items import SUBMITTED_ITEMS
 from crewdesk.requests.models import OPEN_STATUSES, ServiceRequest
 from crewdesk.timesheets.models import Timesheet, TimesheetStatus
 from crewdesk.users.models import User, UserStatus
-from crewdesk.users.reassignment import SUBMITTED_ITEMS
 from crewdesk.users.replacement import build_open_delegation_filter
 from crewdesk.users.schemas import UserOpenItems
 

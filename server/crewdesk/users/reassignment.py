@@ -2,27 +2,24 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Update, func, select, union_all, update
+from sqlalchemy import ColumnElement, Update, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from crewdesk.core.database import inline_constant
 from crewdesk.core.error_codes import ErrorCode
 from crewdesk.core.errors import BusinessRuleError
 from crewdesk.decisions.models import DecidableItem
 from crewdesk.decisions.service import select_active_approver_id
+from crewdesk.decisions.submitted_items import (
+    IS_SUBMITTED_REQUEST,
+    IS_SUBMITTED_TIMESHEET,
+    SUBMITTED_ITEMS,
+)
 from crewdesk.events.publisher import ResourceName, publish_change
-from crewdesk.requests.models import ADMIN_DECIDED_TYPES, RequestStatus, ServiceRequest
-from crewdesk.timesheets.models import Timesheet, TimesheetStatus
+from crewdesk.requests.models import ADMIN_DECIDED_TYPES, ServiceRequest
+from crewdesk.timesheets.models import Timesheet
 from crewdesk.users.access import lock_users
 from crewdesk.users.administrators import build_active_admin_filter
 from crewdesk.users.models import User
-
-IS_SUBMITTED_REQUEST = ServiceRequest.status == inline_constant(RequestStatus.SUBMITTED)
-IS_SUBMITTED_TIMESHEET = Timesheet.status == inline_constant(TimesheetStatus.SUBMITTED)
-SUBMITTED_ITEMS = union_all(
-    select(ServiceRequest.user_id, ServiceRequest.approver_id).where(IS_SUBMITTED_REQUEST),
-    select(Timesheet.user_id, Timesheet.approver_id).where(IS_SUBMITTED_TIMESHEET),
-).subquery()
 
 
 def build_reassignment(model: type[DecidableItem], owner_filter: ColumnElement[bool]) -> Update:
