@@ -87,7 +87,7 @@ async def run_password_operation(settings: Settings, operation: PasswordOperatio
     finally:
         await resources.engine.dispose()
 
-    mail = render_temporary_password_mail(user, user.contractor, temporary_password)
+    mail = render_temporary_password_mail(user, temporary_password)
     try:
         await resources.mailer.send_mail(mail)
     except MailDeliveryError as error:

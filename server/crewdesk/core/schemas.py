@@ -51,6 +51,12 @@ def serialize_decimal(value: Decimal) -> int | float:
     return int(value) if value == value.to_integral_value() else float(value)
 
 
+def remove_blank_fields(fields: object) -> object:
+    if not isinstance(fields, dict):
+        return fields
+    return {name: value for name, value in fields.items() if value not in (None, "")}
+
+
 CalendarDate = Annotated[date, AfterValidator(validate_date_bounds)]
 
 JsonDecimal = Annotated[

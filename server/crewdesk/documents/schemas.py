@@ -5,10 +5,9 @@ from fastapi import UploadFile
 from pydantic import Field, model_validator
 
 from crewdesk.core.idempotency import NewRecordId
-from crewdesk.core.schemas import ApiModel, CalendarDate
+from crewdesk.core.schemas import ApiModel, CalendarDate, remove_blank_fields
 from crewdesk.decisions.models import Action
 from crewdesk.documents.models import DocumentType
-from crewdesk.requests.payloads import remove_blank_fields
 from crewdesk.users.fields import UserReference
 
 

@@ -62,9 +62,7 @@ async def attempt_invitation(session: AsyncSession, mailer: Mailer, invitation: 
     await session.commit()
 
     try:
-        await mailer.send_mail(
-            render_temporary_password_mail(user, user.contractor, temporary_password)
-        )
+        await mailer.send_mail(render_temporary_password_mail(user, temporary_password))
     except MailDeliveryError as error:
         logger.warning("invitation_delivery_failed", user_id=str(user.id), error=str(error))
         await revoke_undelivered_password(session, invitation)

@@ -7,7 +7,14 @@ from uuid import UUID
 from pydantic import AfterValidator, BeforeValidator, Field, SkipValidation, ValidationError
 
 from crewdesk.core.models import JsonObject
-from crewdesk.core.schemas import ApiModel, CalendarDate, FreeText, Quantity, ShortText
+from crewdesk.core.schemas import (
+    ApiModel,
+    CalendarDate,
+    FreeText,
+    Quantity,
+    ShortText,
+    remove_blank_fields,
+)
 from crewdesk.core.validation import build_validation_error
 from crewdesk.requests.models import LeaveType, RequestType
 
@@ -84,12 +91,6 @@ PAYLOAD_MODELS: dict[RequestType, type[RequestPayload]] = {
     RequestType.DEMOBILIZATION: MobilizationPayload,
     RequestType.INSURANCE: InsurancePayload,
 }
-
-
-def remove_blank_fields(payload: object) -> object:
-    if not isinstance(payload, dict):
-        return payload
-    return {name: value for name, value in payload.items() if value not in (None, "")}
 
 
 UnparsedPayload = Annotated[

@@ -37,10 +37,11 @@ async def create_invited_user(
     return user, temporary_password
 
 
-def render_temporary_password_mail(
-    user: User, contractor: Contractor, temporary_password: str
-) -> Mail:
+def render_temporary_password_mail(user: User, temporary_password: str) -> Mail:
     template_name = "invitation" if user.status == UserStatus.INVITED else "temporary_password"
     return render_mail(
-        user, template_name, contractor_name=contractor.name, temporary_password=temporary_password
+        user,
+        template_name,
+        contractor_name=user.contractor.name,
+        temporary_password=temporary_password,
     )

@@ -75,7 +75,7 @@ async def invite_user(
     background_tasks: BackgroundTasks,
 ) -> TemporaryPasswordResult:
     user, temporary_password = await workflow.invite_user(session, actor, body)
-    mail = render_temporary_password_mail(user, actor.contractor, temporary_password)
+    mail = render_temporary_password_mail(user, temporary_password)
     background_tasks.add_task(send_secret_mail, resources.mailer, mail)
     user_detail = await service.build_user_detail(session, user, actor)
     return TemporaryPasswordResult(user=user_detail, temporary_password=temporary_password)
@@ -135,7 +135,7 @@ async def reset_user_password(
     temporary_password = await workflow.reset_password(
         session, user, actor=actor, version=body.version
     )
-    mail = render_temporary_password_mail(user, actor.contractor, temporary_password)
+    mail = render_temporary_password_mail(user, temporary_password)
     background_tasks.add_task(send_secret_mail, resources.mailer, mail)
     user_detail = await service.build_user_detail(session, user, actor)
     return TemporaryPasswordResult(user=user_detail, temporary_password=temporary_password)
