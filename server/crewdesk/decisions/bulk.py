@@ -32,7 +32,7 @@ async def lock_item_owners(
 
 
 async def reload_actor(session: AsyncSession, actor_id: UUID) -> None:
-    """Reload the actor and its contractor, because a savepoint rollback expires every record."""
+    """Reload the actor and its contractor, which a savepoint rollback may have expired."""
     await session.get(User, actor_id, options=[joinedload(User.contractor)], populate_existing=True)
 
 

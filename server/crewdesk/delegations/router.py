@@ -43,7 +43,7 @@ async def list_delegate_candidates(
 ) -> Page[UserReference]:
     """List the users to whom the user can delegate."""
     approver = await get_visible_user(session, actor, user_id)
-    return await service.list_candidates(session, approver, page, search)
+    return await service.list_eligible_delegates(session, approver, page, search)
 
 
 @router.delete("/{delegation_id}", status_code=HTTPStatus.NO_CONTENT)

@@ -19,7 +19,7 @@ def can_manage_delegations(actor: User, approver_id: UUID) -> bool:
     return actor.role == Role.ADMIN or actor.id == approver_id
 
 
-def build_candidate_filter(approver: User) -> ColumnElement[bool]:
+def build_eligible_delegate_filter(approver: User) -> ColumnElement[bool]:
     """Match the users to whom `approver` can delegate."""
     return and_(
         User.contractor_id == approver.contractor_id,
@@ -71,11 +71,11 @@ async def list_delegations(
     )
 
 
-async def list_candidates(
+async def list_eligible_delegates(
     session: AsyncSession, approver: User, page: PageParams, search: str
 ) -> Page[UserReference]:
     statement = select(User).where(
-        build_candidate_filter(approver),
+        build_eligible_delegate_filter(approver),
         build_search_filter(search, User.search_text),
     )
     return await fetch_page(

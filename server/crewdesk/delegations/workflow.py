@@ -94,7 +94,7 @@ async def get_eligible_delegate(
     session: AsyncSession, actor: User, approver: User, delegate_id: UUID
 ) -> User:
     delegate = await session.scalar(
-        select(User).where(User.id == delegate_id, service.build_candidate_filter(approver))
+        select(User).where(User.id == delegate_id, service.build_eligible_delegate_filter(approver))
     )
     if delegate:
         return delegate

@@ -39,7 +39,9 @@ def authorize_action(dependent: Dependent, action: Action, actor: User, version:
     dependent.check_version(version)
 
 
-async def claim_document(session: AsyncSession, owner: User, document_id: UUID) -> Document:
+async def mark_dependent_document(
+    session: AsyncSession, owner: User, document_id: UUID
+) -> Document:
     """Mark a document of `owner` as a dependent's. The row lock blocks a concurrent deletion."""
     document: Document | None = await session.scalar(
         update(Document)
@@ -72,7 +74,11 @@ async def save_dependent(
             f"birth_date={body.birth_date} is after today={today}",
             field="birthDate",
         )
-    document = await claim_document(session, owner, body.document_id) if body.document_id else None
+    document = (
+        await mark_dependent_document(session, owner, body.document_id)
+        if body.document_id
+        else None
+    )
     replace_document(session, dependent, document)
     dependent.full_name = body.full_name
     dependent.relation = body.relation

@@ -25,7 +25,7 @@ from crewdesk.users.models import Role, User
 
 def publish_document_change(session: AsyncSession, document: Document) -> None:
     if document.candidate_id:
-        # Announced as a change of the candidate, which reaches administrators only.
+        # Published as a change of the candidate, which reaches administrators only.
         resource, record_id = ResourceName.CANDIDATE, document.candidate_id
     else:
         resource, record_id = ResourceName.DOCUMENT, document.id

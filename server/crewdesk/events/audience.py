@@ -50,7 +50,7 @@ class Audience:
             return self.user_ids
         if change.owner_id:
             return self.viewer_ids_by_owner.get(change.owner_id, set())
-        # One record without an owner is a candidate's. A change without an id reveals no record.
+        # A change without a record_id reveals no record, so every user may receive it.
         return self.admin_ids if change.record_id else self.user_ids
 
 

@@ -1,4 +1,4 @@
-"""Announces changed records through PostgreSQL NOTIFY, which delivers only on commit."""
+"""Publishes changed records through PostgreSQL NOTIFY, which delivers only on commit."""
 
 from enum import StrEnum, auto
 from uuid import UUID

@@ -28,7 +28,7 @@ from crewdesk.users.fields import (
     EmailAddress,
     YearlyEntitlement,
     normalize_email,
-    validate_entitlement_step,
+    validate_day_step,
 )
 from crewdesk.users.models import Role
 
@@ -42,7 +42,7 @@ ApproverEmail = Annotated[RequiredShortText, AfterValidator(normalize_approver_e
 OpeningBalance = Annotated[
     Quantity,
     Field(ge=-MAX_OPENING_BALANCE, le=MAX_OPENING_BALANCE),
-    AfterValidator(validate_entitlement_step),
+    AfterValidator(validate_day_step),
 ]
 
 

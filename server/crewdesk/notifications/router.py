@@ -18,7 +18,7 @@ async def list_notifications(
 
 @router.get("/unread-count")
 async def count_unread_notifications(session: DatabaseSession, actor: CurrentUser) -> UnreadCount:
-    return UnreadCount(count=await service.count_unread(session, actor))
+    return UnreadCount(count=await service.count_unread_notifications(session, actor))
 
 
 @router.post("/read")
@@ -29,4 +29,4 @@ async def mark_notifications_read(
         await service.mark_all_notifications_read(session, actor)
     else:
         await service.mark_notifications_read(session, actor, body.ids)
-    return UnreadCount(count=await service.count_unread(session, actor))
+    return UnreadCount(count=await service.count_unread_notifications(session, actor))

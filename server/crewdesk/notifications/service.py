@@ -89,7 +89,7 @@ async def list_notifications(
     )
 
 
-async def count_unread(session: AsyncSession, user: User) -> int:
+async def count_unread_notifications(session: AsyncSession, user: User) -> int:
     result = await session.execute(
         select(func.count()).where(Notification.user_id == user.id, Notification.read_at.is_(None))
     )

@@ -1,4 +1,4 @@
-"""The request state machine: (status, action) -> (who may act, next status)."""
+"""The request state machine: (status, action) -> (required party, target status)."""
 
 from crewdesk.decisions.models import Action
 from crewdesk.decisions.transitions import Party, Transition, TransitionTable

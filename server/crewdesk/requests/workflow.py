@@ -115,6 +115,7 @@ async def cancel_vacation(
 ) -> None:
     await begin_action(session, vacation, Action.CANCEL, actor, version)
     await ledger.refund_taken_days(session, vacation, actor, reason=comment)
+    # cancelled_at removes the CANCEL transition, so it is set afterwards, in the same flush.
     with session.no_autoflush:
         await complete_action(session, vacation, Action.CANCEL, actor, comment)
     vacation.cancelled_at = get_current_time()

@@ -1,4 +1,4 @@
-"""Who is on each site today, who is on leave and who is unassigned."""
+"""Lists and counts users by their site and RosterState today."""
 
 from typing import Any
 

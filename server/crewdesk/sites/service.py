@@ -47,7 +47,7 @@ async def lock_site(session: AsyncSession, actor: User, site_id: UUID) -> Site:
     return site
 
 
-def get_audit_values(site: Site) -> dict[str, str]:
+def get_audited_values(site: Site) -> dict[str, str]:
     return {"code": site.code, "name": site.name, "client": site.client}
 
 
@@ -70,7 +70,7 @@ async def create_site(session: AsyncSession, actor: User, body: SiteBody) -> Sit
     site = Site(contractor_id=actor.contractor_id)
     await save_site(session, site, body)
     record_audit_entry(
-        session, actor, AuditEvent.SITE_ADDED, site.code, after=get_audit_values(site)
+        session, actor, AuditEvent.SITE_ADDED, site.code, after=get_audited_values(site)
     )
     return site
 
@@ -81,9 +81,9 @@ async def update_site(
     site.check_version(body.version)
     if body.code != site.code:
         await check_site_code_unused(session, site)
-    before = get_audit_values(site)
+    before = get_audited_values(site)
     await save_site(session, site, body)
-    after = get_audit_values(site)
+    after = get_audited_values(site)
     if after != before:
         record_audit_entry(
             session, actor, AuditEvent.SITE_UPDATED, site.code, before=before, after=after
@@ -95,6 +95,6 @@ async def delete_site(session: AsyncSession, site: Site, *, actor: User, version
     await check_site_code_unused(session, site)
     await session.delete(site)
     record_audit_entry(
-        session, actor, AuditEvent.SITE_DELETED, site.code, before=get_audit_values(site)
+        session, actor, AuditEvent.SITE_DELETED, site.code, before=get_audited_values(site)
     )
     publish_change(session, ResourceName.SITE, site.id, contractor_id=site.contractor_id)

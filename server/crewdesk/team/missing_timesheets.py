@@ -21,10 +21,10 @@ async def list_missing_timesheets(
     """List the missing timesheets of the week that contains `day`, by the owner's name."""
     week_start = get_week_start(day, actor.contractor.week_start_day)
     is_missing = await build_missing_week_filter(session, actor.contractor, week_start)
-    is_users_week = and_(Timesheet.user_id == User.id, Timesheet.week_start == week_start)
+    is_week_of_user = and_(Timesheet.user_id == User.id, Timesheet.week_start == week_start)
     statement = (
         select(User, Timesheet)
-        .outerjoin_from(User, Timesheet, is_users_week)
+        .outerjoin_from(User, Timesheet, is_week_of_user)
         .where(build_visibility_filter(actor), is_missing)
     )
     return await fetch_page(

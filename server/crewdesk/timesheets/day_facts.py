@@ -1,4 +1,4 @@
-"""Collects what the calendar, the granted requests and the roster say about a user's week."""
+"""Collects the holiday, leave, granted overtime and site of each date in a user's week."""
 
 from collections.abc import Sequence
 from datetime import date

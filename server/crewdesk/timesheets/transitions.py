@@ -1,4 +1,4 @@
-"""The timesheet state machine: (status, action) -> (who may act, next status)."""
+"""The timesheet state machine: (status, action) -> (required party, target status)."""
 
 from crewdesk.decisions.models import Action
 from crewdesk.decisions.transitions import Party, Transition, TransitionTable

@@ -1,4 +1,4 @@
-"""Writes each change to a user to the audit log and announces it."""
+"""Writes each change to a user to the audit log and publishes it."""
 
 from collections.abc import Mapping
 

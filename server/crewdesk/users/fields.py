@@ -14,7 +14,7 @@ from crewdesk.core.schemas import ApiModel, Quantity, RequiredShortText
 from crewdesk.mail.templates import SUPPORTED_LANGUAGES
 
 MAX_YEARLY_ENTITLEMENT = 366
-ENTITLEMENT_STEP = Decimal("0.5")
+DAY_STEP = Decimal("0.5")
 
 
 def normalize_email(value: str) -> str:
@@ -32,13 +32,13 @@ def validate_language(value: str) -> str:
     return value
 
 
-def validate_entitlement_step(days: Decimal) -> Decimal:
+def validate_day_step(days: Decimal) -> Decimal:
     # pydantic's multiple_of runs before the bounds, and raises InvalidOperation for 1e30.
-    if days % ENTITLEMENT_STEP:
+    if days % DAY_STEP:
         raise PydanticCustomError(
             ErrorCode.INVALID_STEP.value,
             "days is not a multiple of {step}",
-            {"step": ENTITLEMENT_STEP},
+            {"step": DAY_STEP},
         )
     return days
 
@@ -48,7 +48,7 @@ EmailAddress = Annotated[RequiredShortText, AfterValidator(normalize_email)]
 Language = Annotated[RequiredShortText, AfterValidator(validate_language)]
 
 YearlyEntitlement = Annotated[
-    Quantity, Field(ge=0, le=MAX_YEARLY_ENTITLEMENT), AfterValidator(validate_entitlement_step)
+    Quantity, Field(ge=0, le=MAX_YEARLY_ENTITLEMENT), AfterValidator(validate_day_step)
 ]
 
 UserIdQuery = Annotated[UUID | None, Query(alias="userId", description="Defaults to the caller.")]

@@ -43,6 +43,6 @@ class LedgerEntry(Record):
     days: Mapped[Decimal]
     request_id: Mapped[UUID | None] = mapped_column(ForeignKey("requests.id"), index=True)
     reason: Mapped[str | None]
-    # None for an entry that a scheduled job wrote.
+    # None for an entitlement.
     actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -10,7 +10,7 @@ from pydantic_core import PydanticCustomError
 from crewdesk.core.error_codes import ErrorCode
 from crewdesk.core.idempotency import NewRecordId
 from crewdesk.core.schemas import ApiModel, JsonDecimal, Quantity, RequiredFreeText
-from crewdesk.users.fields import validate_entitlement_step
+from crewdesk.users.fields import validate_day_step
 from crewdesk.vacation.models import LedgerKind
 
 MAX_ADJUSTMENT_DAYS = 1000
@@ -65,7 +65,7 @@ class AdjustmentBody(ApiModel):
     def validate_days(cls, days: Decimal) -> Decimal:
         if days == 0:
             raise PydanticCustomError(ErrorCode.ZERO_ADJUSTMENT.value, "days is 0")
-        return validate_entitlement_step(days)
+        return validate_day_step(days)
 
 
 class GrantBody(ApiModel):
