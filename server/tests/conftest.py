@@ -54,8 +54,8 @@ def mailer(resources):
 @pytest.fixture(autouse=True)
 def clock():
     """Starts at START_TIME and ticks, so consecutive writes get distinct timestamps."""
-    with travel_to_start_time() as traveller:
-        yield traveller
+    with travel_to_start_time() as time_traveller:
+        yield time_traveller
 
 
 @pytest.fixture

@@ -1,17 +1,14 @@
 import pytest
 
 from crewdesk.audit.models import AuditEntry, AuditEvent
+from tests.audit.api import list_audit_entries
 from tests.users.api import deactivate_user, invite_user, post_user_action, update_user
-
-
-async def list_entries(client, **params):
-    return (await client.get("/audit-entries", params=params)).raise_for_status().json()["items"]
 
 
 async def test_invite_records_actor_and_initial_values(admin_client):
     await invite_user(admin_client)
 
-    [entry] = await list_entries(admin_client)
+    [entry] = await list_audit_entries(admin_client)
 
     assert (entry["event"], entry["subjectName"]) == ("user_invited", "Faisal Noor")
     assert entry["actor"]["fullName"] == "Dana Yousef"
@@ -21,7 +18,7 @@ async def test_invite_records_actor_and_initial_values(admin_client):
 async def test_update_records_only_changed_fields(admin_client, admin, employee):
     await update_user(admin_client, employee, approverId=str(admin.id), yearlyEntitlement=21.5)
 
-    [entry] = await list_entries(admin_client)
+    [entry] = await list_audit_entries(admin_client)
 
     assert entry["changes"] == [
         {"field": "approver", "before": "Omar Said", "after": "Dana Yousef"},
@@ -32,7 +29,7 @@ async def test_update_records_only_changed_fields(admin_client, admin, employee)
 async def test_update_without_change_records_nothing(admin_client, employee):
     await update_user(admin_client, employee)
 
-    assert await list_entries(admin_client) == []
+    assert await list_audit_entries(admin_client) == []
 
 
 @pytest.mark.parametrize(
@@ -51,7 +48,7 @@ async def test_action_records_event(
 ):
     await post_user_action(admin_client, employee, action)
 
-    [entry] = await list_entries(admin_client)
+    [entry] = await list_audit_entries(admin_client)
 
     assert (entry["event"], entry["changes"]) == (expected_event, expected_changes)
 
@@ -60,7 +57,7 @@ async def test_action_records_event(
 async def test_replacement_records_each_moved_user(admin_client, admin, approver):
     await deactivate_user(admin_client, approver, replacement=admin)
 
-    [entry] = await list_entries(admin_client, search="imran")
+    [entry] = await list_audit_entries(admin_client, search="imran")
 
     assert entry["changes"] == [
         {"field": "approver", "before": "Omar Said", "after": "Dana Yousef"}
@@ -72,7 +69,7 @@ async def test_entries_are_paged_newest_first(admin_client, employee):
     await post_user_action(admin_client, employee, "reactivate")
 
     first_page = (await admin_client.get("/audit-entries?limit=1")).json()
-    [older_entry] = await list_entries(admin_client, cursor=first_page["nextCursor"])
+    [older_entry] = await list_audit_entries(admin_client, cursor=first_page["nextCursor"])
 
     assert first_page["items"][0]["event"] == "user_reactivated"
     assert older_entry["event"] == "user_deactivated"
@@ -88,7 +85,7 @@ async def test_entry_of_operator_command_has_no_actor(admin_client, factory, con
         )
     )
 
-    [entry] = await list_entries(admin_client)
+    [entry] = await list_audit_entries(admin_client)
 
     assert entry["actor"] is None
 
@@ -96,7 +93,7 @@ async def test_entry_of_operator_command_has_no_actor(admin_client, factory, con
 async def test_other_contractor_sees_no_entries(admin_client, other_contractor_client):
     await invite_user(admin_client)
 
-    entries = await list_entries(other_contractor_client)
+    entries = await list_audit_entries(other_contractor_client)
 
     assert entries == []
 

@@ -38,29 +38,31 @@ async def set_password(client, previous_response, password=NEW_PASSWORD):
     )
 
 
-async def refresh_session(client, signed_in):
-    refresh_token = signed_in.json()["refreshToken"]
+async def refresh_session(client, sign_in_response):
+    refresh_token = sign_in_response.json()["refreshToken"]
     return await client.post("/auth/refresh", json={"refreshToken": refresh_token})
 
 
-async def log_out(client, signed_in):
-    refresh_token = signed_in.json()["refreshToken"]
+async def log_out(client, sign_in_response):
+    refresh_token = sign_in_response.json()["refreshToken"]
     return await client.post("/auth/logout", json={"refreshToken": refresh_token})
 
 
-def build_authorization_header(signed_in):
-    return {"Authorization": f"Bearer {signed_in.json()['accessToken']}"}
+def build_authorization_header(sign_in_response):
+    return {"Authorization": f"Bearer {sign_in_response.json()['accessToken']}"}
 
 
-async def get_account(client, signed_in):
-    return await client.get("/account", headers=build_authorization_header(signed_in))
+async def get_account(client, sign_in_response):
+    return await client.get("/account", headers=build_authorization_header(sign_in_response))
 
 
-async def change_password(client, signed_in, current_password=PASSWORD, new_password=NEW_PASSWORD):
+async def change_password(
+    client, sign_in_response, current_password=PASSWORD, new_password=NEW_PASSWORD
+):
     return await client.post(
         "/auth/change-password",
         json={"currentPassword": current_password, "newPassword": new_password},
-        headers=build_authorization_header(signed_in),
+        headers=build_authorization_header(sign_in_response),
     )
 
 

@@ -55,7 +55,7 @@ async def user(create_account):
 
 
 @pytest.fixture
-async def signed_in(client, user):
+async def sign_in_response(client, user):
     """The response of a completed sign-in."""
     return await log_in(client)
 

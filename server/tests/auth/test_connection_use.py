@@ -19,12 +19,12 @@ def record_connection_counts(resources, monkeypatch):
     connection_counts = []
     original_submit = hashing_executor.submit
 
-    def submit_with_count(*arguments):
+    def record_count_and_submit(*arguments):
         connection_counts.append(resources.engine.pool.checkedout())
         return original_submit(*arguments)
 
     async def run_call(call):
-        monkeypatch.setattr(hashing_executor, "submit", submit_with_count)
+        monkeypatch.setattr(hashing_executor, "submit", record_count_and_submit)
         await call
         return connection_counts
 
@@ -66,6 +66,6 @@ async def test_set_password_hashes_without_a_connection(
 
 
 async def test_change_password_hashes_without_a_connection(
-    client, signed_in, record_connection_counts
+    client, sign_in_response, record_connection_counts
 ):
-    assert await record_connection_counts(change_password(client, signed_in)) == [0, 0]
+    assert await record_connection_counts(change_password(client, sign_in_response)) == [0, 0]

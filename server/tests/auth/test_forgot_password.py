@@ -44,11 +44,14 @@ async def test_reset_replaces_the_password(client, user, mailer):
 
 
 async def test_reset_revokes_other_sessions(client, user, mailer):
-    signed_in = await log_in(client)
+    sign_in_response = await log_in(client)
 
     await reset_password(client, mailer)
 
-    assert get_status_and_code(await get_account(client, signed_in)) == (401, "session_revoked")
+    assert get_status_and_code(await get_account(client, sign_in_response)) == (
+        401,
+        "session_revoked",
+    )
 
 
 async def test_reset_activates_a_user_with_an_expired_invitation(

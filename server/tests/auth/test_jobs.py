@@ -26,7 +26,7 @@ async def count_rows(resources, model):
     ],
 )
 async def test_job_deletes_only_expired_rows(
-    client, signed_in, resources, clock, model, elapsed_time, expected_row_count
+    client, sign_in_response, resources, clock, model, elapsed_time, expected_row_count
 ):
     await start_password_reset(client)
     clock.shift(elapsed_time)

@@ -15,12 +15,12 @@ from tests.users.api import post_user_action
 
 
 async def test_login_returns_the_account(client, user):
-    signed_in = await log_in(client)
+    sign_in_response = await log_in(client)
 
-    account = (await get_account(client, signed_in)).json()
+    account = (await get_account(client, sign_in_response)).json()
 
-    assert signed_in.json()["step"] == "authenticated"
-    assert signed_in.json()["user"] == account
+    assert sign_in_response.json()["step"] == "authenticated"
+    assert sign_in_response.json()["user"] == account
 
 
 async def test_login_trims_email_and_ignores_its_case(client, user):

@@ -55,15 +55,15 @@ async def test_temporary_password_lasts_seven_days(
 
 
 async def test_set_password_activates_and_signs_in(client, challenge):
-    signed_in = await set_password(client, challenge)
+    sign_in_response = await set_password(client, challenge)
 
-    assert (await get_account(client, signed_in)).json()["status"] == "active"
+    assert (await get_account(client, sign_in_response)).json()["status"] == "active"
 
 
 async def test_set_password_returns_the_current_version(client, challenge):
-    signed_in = await set_password(client, challenge)
+    sign_in_response = await set_password(client, challenge)
 
-    assert signed_in.json()["user"]["version"] == 2
+    assert sign_in_response.json()["user"]["version"] == 2
 
 
 async def test_set_password_voids_the_temporary_password(client, challenge):

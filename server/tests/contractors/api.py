@@ -11,8 +11,3 @@ DEFAULT_SETTINGS = {
 
 async def update_settings(client, **fields):
     return await client.put("/contractor", json=DEFAULT_SETTINGS | fields)
-
-
-async def get_latest_audit_entry(client):
-    response = await client.get("/audit-entries")
-    return response.json()["items"][0]

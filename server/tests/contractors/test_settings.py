@@ -3,7 +3,8 @@ import asyncio
 import pytest
 
 from crewdesk.contractors.service import run_for_each_contractor
-from tests.contractors.api import DEFAULT_SETTINGS, get_latest_audit_entry, update_settings
+from tests.audit.api import get_latest_audit_entry
+from tests.contractors.api import DEFAULT_SETTINGS, update_settings
 from tests.timesheets.api import save_timesheet
 
 

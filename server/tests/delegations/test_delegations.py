@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from crewdesk.users.models import Role, UserStatus
-from tests.contractors.api import get_latest_audit_entry
+from tests.audit.api import get_latest_audit_entry
 from tests.delegations.api import create_delegation, delete_delegation
 from tests.requests.api import post_action, submit_vacation
 

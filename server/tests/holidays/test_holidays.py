@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from crewdesk.users.models import Role
-from tests.contractors.api import get_latest_audit_entry
+from tests.audit.api import get_latest_audit_entry
 from tests.holidays.api import create_holiday, delete_holiday, import_holidays, update_holiday
 
 

@@ -1,4 +1,5 @@
 from crewdesk.users.models import Role
+from tests.audit.api import list_audit_entries
 from tests.imports.api import (
     apply_import,
     build_csv,
@@ -12,8 +13,8 @@ from tests.imports.api import (
 from tests.requests.api import submit_vacation
 
 
-async def list_audit_entries(client):
-    entries = (await client.get("/audit-entries")).json()["items"]
+async def list_audit_values(client):
+    entries = await list_audit_entries(client)
     return sorted((entry["event"], entry["subjectName"], entry["changes"]) for entry in entries)
 
 
@@ -29,7 +30,7 @@ async def test_repeated_import_changes_nothing(admin_client):
 
     assert get_action_counts(response) == (0, 0, 1)
     assert (await find_user(admin_client))["version"] == 1
-    assert len(await list_audit_entries(admin_client)) == 1
+    assert len(await list_audit_values(admin_client)) == 1
 
 
 async def test_opening_balance_of_an_existing_user_is_ignored(
@@ -94,7 +95,7 @@ async def test_audit_log_has_each_update_and_one_summary(admin_client, approver,
 
     await apply_import(admin_client, content)
 
-    assert await list_audit_entries(admin_client) == [
+    assert await list_audit_values(admin_client) == [
         ("user_updated", "Imran Khan", [{"field": "yearlyEntitlement", "before": 30, "after": 21}]),
         (
             "users_imported",
@@ -147,7 +148,7 @@ async def test_preview_of_a_demotion_changes_nothing(admin_client, approver, emp
     await preview_import(admin_client, build_csv(build_user_line(approver, role="Employee")))
 
     assert await get_request_approver_id(admin_client, submitted) == str(approver.id)
-    assert await list_audit_entries(admin_client) == []
+    assert await list_audit_values(admin_client) == []
 
 
 async def test_approver_who_is_demoted_in_the_file_is_invalid(admin_client, approver):

@@ -47,14 +47,14 @@ async def create_users(factory):
 
 
 async def create_credentials(client, users, mailer):
-    signed_in = await log_in(client, email=users["invited_user"].email)
+    sign_in_response = await log_in(client, email=users["invited_user"].email)
     reset_challenge = await start_password_reset(client, users["admin"].email)
     authenticated = await log_in(client, email=users["admin"].email)
     return {
         "email": users["admin"].email,
         "code": get_latest_code(mailer),
         "code_token": reset_challenge.json()["challengeToken"],
-        "password_token": signed_in.json()["challengeToken"],
+        "password_token": sign_in_response.json()["challengeToken"],
         "refresh_token": authenticated.json()["refreshToken"],
     }
 

@@ -53,7 +53,7 @@ async def run_bulk_action(client, queue_path, action):
     (await client.post(f"{queue_path}/{action}", json={"items": items})).raise_for_status()
 
 
-async def import_and_mobilize_crew(app, resources, admin_client):
+async def import_and_mobilize_employees(app, resources, admin_client):
     await apply_import(admin_client, WORKFORCE_FILE)
     await admin_client.post("/sites", json=SITE)
     await admin_client.post("/invitations/send")
@@ -85,9 +85,11 @@ async def submit_and_approve_weeks(app, mailer):
     await run_bulk_action(approver_client, "/approvals", "bulk-approve")
 
 
-async def test_imported_crew_closes_a_month(app, resources, clock, admin, create_client):
+async def test_contractor_closes_a_month_of_imported_employees(
+    app, resources, clock, admin, create_client
+):
     clock.move_to(datetime(2027, 3, 21, 9, tzinfo=UTC).timestamp())
-    await import_and_mobilize_crew(app, resources, await create_client(admin))
+    await import_and_mobilize_employees(app, resources, await create_client(admin))
     clock.move_to(datetime(2027, 4, 4, 9, tzinfo=UTC).timestamp())
     await submit_and_approve_weeks(app, resources.mailer)
     admin_client = await create_client(admin)

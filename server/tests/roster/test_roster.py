@@ -15,7 +15,7 @@ async def approved_leave(employee_client, approver_client):
 
 
 @pytest.fixture
-async def crew(factory, contractor, employee, admin_client, approved_leave):
+async def roster_users(factory, contractor, employee, admin_client, approved_leave):
     """Imran Khan and Anil Thapa are at JUB-02 and Bilal Ahmed at a site that is not listed."""
     anil = await factory.create_user(contractor, full_name="Anil Thapa")
     bilal = await factory.create_user(contractor, full_name="Bilal Ahmed")
@@ -30,7 +30,7 @@ async def list_names(client, **params):
     return [entry["fullName"] for entry in response.json()["items"]]
 
 
-async def test_summary_counts_people_by_site_and_state(crew, admin_client):
+async def test_summary_counts_people_by_site_and_state(roster_users, admin_client):
     response = await admin_client.get("/roster/summary")
 
     assert response.json() == {
@@ -56,7 +56,7 @@ async def test_summary_counts_people_by_site_and_state(crew, admin_client):
     }
 
 
-async def test_summary_of_approver_counts_visible_people(crew, approver_client):
+async def test_summary_of_approver_counts_visible_people(roster_users, approver_client):
     summary = (await approver_client.get("/roster/summary")).json()
 
     assert (summary["onSiteCount"], summary["onLeaveCount"], summary["unassignedCount"]) == (
@@ -83,21 +83,21 @@ async def test_leave_without_site_counts_as_on_leave(approved_leave, approver_cl
         ({"search": "bilal"}, ["Bilal Ahmed"]),
     ],
 )
-async def test_list_applies_filters(crew, admin_client, params, expected_names):
+async def test_list_applies_filters(roster_users, admin_client, params, expected_names):
     assert await list_names(admin_client, **params) == expected_names
 
 
-async def test_cursor_continues_list(crew, admin_client):
+async def test_cursor_continues_list(roster_users, admin_client):
     cursor = (await admin_client.get("/roster", params={"limit": 3})).json()["nextCursor"]
 
     assert await list_names(admin_client, cursor=cursor) == ["Imran Khan", "Omar Said"]
 
 
-async def test_approver_lists_visible_people(crew, approver_client):
+async def test_approver_lists_visible_people(roster_users, approver_client):
     assert await list_names(approver_client) == ["Imran Khan", "Omar Said"]
 
 
-async def test_entry_describes_assignment_and_leave(crew, employee, admin_client):
+async def test_entry_describes_assignment_and_leave(roster_users, employee, admin_client):
     response = await admin_client.get("/roster", params={"state": "on_leave"})
 
     assert response.json()["items"] == [

@@ -9,14 +9,14 @@ from tests.requests.api import post_action, submit_mobilization, submit_request
 
 @pytest.fixture
 def process_requests(employee_client, approver_client, admin_client):
-    async def process_in_order(requests):
+    async def process_requests_in_order(requests):
         for request_type, site_code, day in requests:
             payload = {"effectiveDate": f"2027-01-{day:02}", "siteCode": site_code}
             submitted = await submit_request(employee_client, request_type, payload)
             approved = await post_action(approver_client, submitted, "approve")
             (await post_action(admin_client, approved, "process")).raise_for_status()
 
-    return process_in_order
+    return process_requests_in_order
 
 
 async def list_assignments(resources):

@@ -9,8 +9,10 @@ USER_SCOPED_PATHS = ["/timesheets", "/timesheets/weeks", "/timesheets/weeks/2027
 @pytest.fixture(params=list(Role))
 async def unrelated_client(request, factory, contractor, create_client):
     """A colleague, another approver, and the administrator of another contractor."""
-    employer = await factory.create_contractor() if request.param == Role.ADMIN else contractor
-    return await create_client(await factory.create_user(employer, role=request.param))
+    user_contractor = (
+        await factory.create_contractor() if request.param == Role.ADMIN else contractor
+    )
+    return await create_client(await factory.create_user(user_contractor, role=request.param))
 
 
 async def test_unrelated_user_cannot_read_timesheet(employee_client, unrelated_client):

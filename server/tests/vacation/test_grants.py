@@ -6,13 +6,13 @@ import pytest
 from crewdesk.core.jobs import run_job
 from crewdesk.users.models import UserStatus
 from crewdesk.vacation.jobs import grant_yearly_entitlements
-from tests.contractors.api import get_latest_audit_entry
+from tests.audit.api import get_latest_audit_entry
 from tests.vacation.api import approve_vacation, get_balance
 
 NEW_YEAR_TIMESTAMP = datetime.fromisoformat("2028-01-01T00:00+03:00").timestamp()
 
 
-async def grant_early(client, year=2028):
+async def grant_entitlements(client, year=2028):
     return await client.post("/vacation/grants", json={"year": year})
 
 
@@ -55,9 +55,9 @@ async def test_unused_days_carry_over(
 
 
 async def test_repeated_early_grant_counts_once(admin_client, employee_client):
-    await grant_early(admin_client)
+    await grant_entitlements(admin_client)
 
-    await grant_early(admin_client)
+    await grant_entitlements(admin_client)
 
     assert (await get_balance(employee_client))["available"] == 60
 
@@ -65,7 +65,7 @@ async def test_repeated_early_grant_counts_once(admin_client, employee_client):
 async def test_job_grants_only_users_added_after_early_grant(
     resources, clock, factory, contractor, create_client, admin_client, employee
 ):
-    await grant_early(admin_client)
+    await grant_entitlements(admin_client)
     new_employee = await factory.create_user(contractor)
     clock.move_to(NEW_YEAR_TIMESTAMP)
 
@@ -76,7 +76,7 @@ async def test_job_grants_only_users_added_after_early_grant(
 
 
 async def test_status_counts_enabled_users(factory, contractor, admin_client, employee):
-    await grant_early(admin_client)
+    await grant_entitlements(admin_client)
     await factory.create_user(contractor, status=UserStatus.INVITED)
     await factory.create_user(contractor, status=UserStatus.DISABLED)
 
@@ -90,26 +90,26 @@ async def test_early_grant_skips_other_contractors(
 ):
     other_user = await factory.create_user(other_contractor)
 
-    await grant_early(admin_client)
+    await grant_entitlements(admin_client)
 
     assert (await get_balance(await create_client(other_user)))["available"] == 30
 
 
 @pytest.mark.parametrize("year", [2027, 2029, 10**30])
 async def test_early_grant_accepts_only_next_year(admin_client, year):
-    response = await grant_early(admin_client, year)
+    response = await grant_entitlements(admin_client, year)
 
     assert response.json()["fields"]["year"]["code"] == "invalid_value"
 
 
 async def test_approver_cannot_grant(approver_client):
-    response = await grant_early(approver_client)
+    response = await grant_entitlements(approver_client)
 
     assert response.status_code == 403
 
 
 async def test_early_grant_is_audited(admin_client):
-    await grant_early(admin_client)
+    await grant_entitlements(admin_client)
 
     entry = await get_latest_audit_entry(admin_client)
 

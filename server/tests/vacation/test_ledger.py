@@ -1,6 +1,6 @@
 import pytest
 
-from tests.contractors.api import get_latest_audit_entry
+from tests.audit.api import get_latest_audit_entry
 from tests.vacation.api import approve_vacation, get_balance, list_ledger_entries
 
 
