@@ -76,13 +76,15 @@ def build_insurance(action: str, note: str, *dependent_names: str) -> Content:
     return Content(RequestType.INSURANCE, {}, {"action": action, "note": note}, dependent_names)
 
 
-def submit_at(time: RelativeTime) -> list[Event]:
+def build_submission(time: RelativeTime) -> list[Event]:
     return [Event(Action.SUBMIT, time)]
 
 
-def decide_on(day: int, action: Action = Action.APPROVE, comment: str | None = None) -> list[Event]:
-    return [*submit_at((day, "08:25")), Event(action, (day, "11:10"), comment)]
+def build_decision(
+    day: int, action: Action = Action.APPROVE, comment: str | None = None
+) -> list[Event]:
+    return [*build_submission((day, "08:25")), Event(action, (day, "11:10"), comment)]
 
 
-def process_on(day: int) -> list[Event]:
-    return [*decide_on(day), Event(Action.PROCESS, (day, "14:35"))]
+def build_processing(day: int) -> list[Event]:
+    return [*build_decision(day), Event(Action.PROCESS, (day, "14:35"))]

@@ -8,22 +8,22 @@ from dev.seed.data.people import PEOPLE
 from dev.seed.data.request_builders import (
     Event,
     SampleRequest,
+    build_decision,
     build_demobilization,
     build_insurance,
     build_mobilization,
     build_overtime,
+    build_processing,
+    build_submission,
     build_travel,
     build_vacation,
-    decide_on,
-    process_on,
-    submit_at,
 )
 
 FIRST_MOBILIZATIONS = [
     SampleRequest(
         person.username,
         build_mobilization(person.join_day, person.first_site_code, "Joining the site team"),
-        process_on(person.join_day),
+        build_processing(person.join_day),
     )
     for person in PEOPLE.values()
     if person.first_site_code
@@ -31,30 +31,42 @@ FIRST_MOBILIZATIONS = [
 
 IMRAN_REQUESTS = [
     SampleRequest(
-        "imran", build_insurance("claim", "Dental treatment"), process_on(-68), "clinic-invoice.pdf"
+        "imran",
+        build_insurance("claim", "Dental treatment"),
+        build_processing(-68),
+        "clinic-invoice.pdf",
     ),
     SampleRequest(
-        "imran", build_vacation(-55, -54, "Flu", LeaveType.SICK), process_on(-53), "sick-note.pdf"
+        "imran",
+        build_vacation(-55, -54, "Flu", LeaveType.SICK),
+        build_processing(-53),
+        "sick-note.pdf",
     ),
     SampleRequest(
         "imran",
         build_travel(-34, "Jubail", "Riyadh", "Formwork course", 900),
-        decide_on(-48, Action.REJECT, "The same course runs in Jubail next quarter."),
+        build_decision(-48, Action.REJECT, "The same course runs in Jubail next quarter."),
     ),
-    SampleRequest("imran", build_demobilization(-41, "JUB-05", "Slab finished"), process_on(-46)),
-    SampleRequest("imran", build_mobilization(-40, "JUB-02", "Tank foundations"), process_on(-45)),
-    SampleRequest("imran", build_overtime(-26, 3, "JUB-02", "Rebar inspection"), process_on(-25)),
-    SampleRequest("imran", build_vacation(3, 4, "Embassy appointment"), process_on(-7)),
-    SampleRequest("imran", build_vacation(70, 73, "My brother’s wedding"), decide_on(-6)),
-    SampleRequest("imran", build_overtime(-6, 2, "JUB-02", "Late delivery"), process_on(-5)),
-    SampleRequest("imran", build_overtime(2, 6, "JUB-02", "Planned shutdown"), decide_on(-5)),
     SampleRequest(
-        "imran", build_travel(8, "Jubail", "Yanbu", "Pump base handover", 1200), decide_on(-4)
+        "imran", build_demobilization(-41, "JUB-05", "Slab finished"), build_processing(-46)
+    ),
+    SampleRequest(
+        "imran", build_mobilization(-40, "JUB-02", "Tank foundations"), build_processing(-45)
+    ),
+    SampleRequest(
+        "imran", build_overtime(-26, 3, "JUB-02", "Rebar inspection"), build_processing(-25)
+    ),
+    SampleRequest("imran", build_vacation(3, 4, "Embassy appointment"), build_processing(-7)),
+    SampleRequest("imran", build_vacation(70, 73, "My brother’s wedding"), build_decision(-6)),
+    SampleRequest("imran", build_overtime(-6, 2, "JUB-02", "Late delivery"), build_processing(-5)),
+    SampleRequest("imran", build_overtime(2, 6, "JUB-02", "Planned shutdown"), build_decision(-5)),
+    SampleRequest(
+        "imran", build_travel(8, "Jubail", "Yanbu", "Pump base handover", 1200), build_decision(-4)
     ),
     SampleRequest(
         "imran",
         build_insurance("enroll", "My family has moved to Jubail.", "Ayesha Khan", "Zain Khan"),
-        submit_at((-4, "12:20")),
+        build_submission((-4, "12:20")),
     ),
     SampleRequest(
         "imran",
@@ -84,69 +96,85 @@ IMRAN_REQUESTS = [
 
 SUBMITTED_REQUESTS = [
     SampleRequest(
-        "ramon", build_vacation(28, 39, "Daughter’s graduation"), submit_at((-5, "18:10"))
+        "ramon", build_vacation(28, 39, "Daughter’s graduation"), build_submission((-5, "18:10"))
     ),
     SampleRequest(
-        "bilal", build_overtime(-5, 3, "JUB-02", "Pressure test"), submit_at((-4, "07:05"))
+        "bilal", build_overtime(-5, 3, "JUB-02", "Pressure test"), build_submission((-4, "07:05"))
     ),
     SampleRequest(
         "joel",
         build_demobilization(18, "JUB-02", "Coating work is finished"),
-        submit_at(timedelta(hours=3)),
+        build_submission(timedelta(hours=3)),
     ),
     SampleRequest(
         "anil",
         build_overtime(-3, 2.5, "JUB-02", "Securing the scaffold"),
-        submit_at(timedelta(minutes=80)),
+        build_submission(timedelta(minutes=80)),
     ),
     SampleRequest(
         "venkata",
         build_overtime(-4, 1.5, "JUB-05", "Unloading pipe"),
-        submit_at(timedelta(minutes=35)),
+        build_submission(timedelta(minutes=35)),
     ),
     SampleRequest(
         "suresh",
         build_insurance("claim", "Eye test and glasses", "Lakshmi Nair"),
-        submit_at((-6, "17:40")),
+        build_submission((-6, "17:40")),
         "optician-invoice.pdf",
     ),
-    SampleRequest("nimal", build_insurance("enroll", "New joiner"), submit_at((-3, "13:05"))),
+    SampleRequest(
+        "nimal", build_insurance("enroll", "New joiner"), build_submission((-3, "13:05"))
+    ),
     SampleRequest(
         "samuel",
         build_travel(15, "Yanbu", "Jeddah", "Valve inspection", 650),
-        submit_at((-3, "15:30")),
+        build_submission((-3, "15:30")),
     ),
-    SampleRequest("arjun", build_vacation(21, 25, "Family visit"), submit_at((-3, "10:15"))),
+    SampleRequest("arjun", build_vacation(21, 25, "Family visit"), build_submission((-3, "10:15"))),
 ]
 
 APPROVED_REQUESTS = [
-    SampleRequest("suresh", build_vacation(35, 46, "Home leave in Kochi"), decide_on(-7)),
-    SampleRequest("maria", build_insurance("claim", "Physiotherapy"), decide_on(-5), "receipt.pdf"),
-    SampleRequest("rafiq", build_overtime(-5, 4, "YAN-01", "Filter change"), decide_on(-4)),
-    SampleRequest("waleed", build_mobilization(14, "YAN-01", "Cable pulling"), decide_on(-3)),
+    SampleRequest("suresh", build_vacation(35, 46, "Home leave in Kochi"), build_decision(-7)),
+    SampleRequest(
+        "maria", build_insurance("claim", "Physiotherapy"), build_decision(-5), "receipt.pdf"
+    ),
+    SampleRequest("rafiq", build_overtime(-5, 4, "YAN-01", "Filter change"), build_decision(-4)),
+    SampleRequest("waleed", build_mobilization(14, "YAN-01", "Cable pulling"), build_decision(-3)),
 ]
 
 CLOSED_REQUESTS = [
-    SampleRequest("ramon", build_overtime(-60, 3, "JUB-02", "Weld repairs"), process_on(-59)),
-    SampleRequest("bilal", build_overtime(-47, 2, "JUB-02", "Line flushing"), process_on(-46)),
-    SampleRequest("hassan", build_vacation(-28, -24, "Family visit"), process_on(-39)),
-    SampleRequest("suresh", build_overtime(-33, 4, "JUB-02", "Tank roof lift"), process_on(-32)),
+    SampleRequest("ramon", build_overtime(-60, 3, "JUB-02", "Weld repairs"), build_processing(-59)),
     SampleRequest(
-        "omar", build_travel(-27, "Jubail", "Yanbu", "Site opening", 1500), process_on(-32)
+        "bilal", build_overtime(-47, 2, "JUB-02", "Line flushing"), build_processing(-46)
+    ),
+    SampleRequest("hassan", build_vacation(-28, -24, "Family visit"), build_processing(-39)),
+    SampleRequest(
+        "suresh", build_overtime(-33, 4, "JUB-02", "Tank roof lift"), build_processing(-32)
     ),
     SampleRequest(
-        "joel", build_vacation(-20, -18, "Personal matter", LeaveType.UNPAID), process_on(-27)
+        "omar", build_travel(-27, "Jubail", "Yanbu", "Site opening", 1500), build_processing(-32)
     ),
-    SampleRequest("tariq", build_overtime(-19, 3.5, "JUB-05", "Crane standby"), process_on(-18)),
-    SampleRequest("mahmoud", build_overtime(-18, 5, "YAN-01", "Pump failure"), process_on(-17)),
-    SampleRequest("maria", build_vacation(-14, -13, "Back pain", LeaveType.SICK), process_on(-12)),
-    SampleRequest("abdullah", build_vacation(0, 11, "زيارة العائلة في أبها"), process_on(-11)),
-    SampleRequest("ramon", build_vacation(84, 91, "Home leave in Cebu"), process_on(-7)),
-    SampleRequest("omar", build_vacation(21, 25, "Family holiday"), process_on(-6)),
+    SampleRequest(
+        "joel", build_vacation(-20, -18, "Personal matter", LeaveType.UNPAID), build_processing(-27)
+    ),
+    SampleRequest(
+        "tariq", build_overtime(-19, 3.5, "JUB-05", "Crane standby"), build_processing(-18)
+    ),
+    SampleRequest(
+        "mahmoud", build_overtime(-18, 5, "YAN-01", "Pump failure"), build_processing(-17)
+    ),
+    SampleRequest(
+        "maria", build_vacation(-14, -13, "Back pain", LeaveType.SICK), build_processing(-12)
+    ),
+    SampleRequest(
+        "abdullah", build_vacation(0, 11, "زيارة العائلة في أبها"), build_processing(-11)
+    ),
+    SampleRequest("ramon", build_vacation(84, 91, "Home leave in Cebu"), build_processing(-7)),
+    SampleRequest("omar", build_vacation(21, 25, "Family holiday"), build_processing(-6)),
     SampleRequest(
         "yusuf",
         build_vacation(7, 18, "Trip to Amman"),
-        [*process_on(-13), Event(Action.CANCEL, (-4, "10:20"), "Yusuf postponed his trip.")],
+        [*build_processing(-13), Event(Action.CANCEL, (-4, "10:20"), "Yusuf postponed his trip.")],
     ),
     SampleRequest(
         "bilal",
