@@ -1,7 +1,7 @@
 from decimal import Decimal
 from enum import StrEnum
 
-from sqlalchemy import ColumnElement, Text, func, literal_column, text
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, func, literal_column, text
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
 POOL_SIZE = 10
@@ -52,7 +52,7 @@ def inline_constant(member: StrEnum) -> ColumnElement[str]:
 
 
 def sum_values(
-    values: ColumnElement[Decimal], *conditions: ColumnElement[bool]
+    values: SQLColumnExpression[Decimal], *conditions: ColumnElement[bool]
 ) -> ColumnElement[Decimal]:
     """Sum `values` over the rows that match `conditions`; 0 when no row matches."""
     return func.coalesce(func.sum(values).filter(*conditions), 0)
