@@ -1,5 +1,6 @@
 """The base class and the field types of every request and response body."""
 
+import re
 from datetime import date
 from decimal import Decimal
 from typing import Annotated
@@ -7,6 +8,7 @@ from typing import Annotated
 from pydantic import (
     AfterValidator,
     BaseModel,
+    BeforeValidator,
     ConfigDict,
     Field,
     PlainSerializer,
@@ -19,6 +21,7 @@ from pydantic_core import PydanticCustomError
 from crewdesk.core.error_codes import ErrorCode
 from crewdesk.core.limits import MAX_DATABASE_INTEGER, MAX_FREE_TEXT_LENGTH, MAX_NAME_LENGTH
 
+DATE_PATTERN = re.compile(r"[0-9]{4}-[0-9]{2}-[0-9]{2}")
 MIN_DATE = date(1900, 1, 1)
 MAX_DATE = date(2100, 12, 31)
 
@@ -34,6 +37,13 @@ class ApiModel(BaseModel):
         serialize_by_alias=True,
         from_attributes=True,
     )
+
+
+def validate_date_format(value: object) -> object:
+    """Refuse the timestamps and date-times that pydantic would convert through UTC."""
+    if not DATE_PATTERN.fullmatch(str(value)):
+        raise ValueError("date is not in the format YYYY-MM-DD")
+    return value
 
 
 def validate_date_bounds(value: date) -> date:
@@ -57,7 +67,9 @@ def remove_blank_fields(fields: object) -> object:
     return {name: value for name, value in fields.items() if value not in (None, "")}
 
 
-CalendarDate = Annotated[date, AfterValidator(validate_date_bounds)]
+CalendarDate = Annotated[
+    date, BeforeValidator(validate_date_format), AfterValidator(validate_date_bounds)
+]
 
 JsonDecimal = Annotated[
     Decimal,
