@@ -23,9 +23,13 @@ const REAL_TIMER_APIS = [
 const PHONE_DIMENSIONS = { width: 390, height: 844, scale: 2, fontScale: 1 };
 
 configure({ asyncUtilTimeout: 30_000 });
-// The query cache's write throttle waits for Date, which each test sets back.
+// The query cache's write throttle waits for Date, so its timers must not outlive a test's clock.
+const queryTimeouts = [];
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setTimeout(callback, delay) {
+    queryTimeouts.push(setTimeout(callback, delay).unref());
+    return queryTimeouts.at(-1);
+  },
   clearTimeout: (timeoutId) => clearTimeout(timeoutId),
   setInterval,
   clearInterval,
@@ -35,6 +39,7 @@ Dimensions.set({ window: PHONE_DIMENSIONS, screen: PHONE_DIMENSIONS });
 let consoleMessages = [];
 
 beforeEach(() => {
+  queryTimeouts.splice(0).forEach((timeoutId) => clearTimeout(timeoutId));
   // Only Date is faked: it starts at START_TIME and ticks.
   jest.useFakeTimers({
     now: new Date(START_TIME),

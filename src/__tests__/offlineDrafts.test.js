@@ -22,6 +22,7 @@ import {
   postAction,
   standIn,
 } from '../../dev/testing/testServer';
+import { transport } from '../services/api/transport';
 import { useDraftStore } from '../store/draftStore';
 
 async function saveOfflineDraft() {
@@ -112,14 +113,47 @@ test('an edit made during a sync is kept', async () => {
     mode: 'delay',
     method: 'POST',
     pathPattern: '/requests',
-    delayMs: 2000,
   });
 
   await setOnline(device, true);
   await pressButtons('Save Draft');
+  await screen.findByText('Draft saved');
+  await standIn.clearFaults();
   await waitForEmptyQueue();
 
   expect(await listReasons()).toEqual(['Edited during the sync']);
+});
+
+test('a draft deleted during its first sync does not return', async () => {
+  const { device } = await saveOfflineDraft();
+  const sendRequest = jest.spyOn(transport, 'request');
+  await standIn.addFault({ mode: 'delay', method: 'POST', pathPattern: '/requests' });
+  await setOnline(device, true);
+
+  await pressButtons('Draft 1', /7–11 Feb/, 'Delete draft', 'Delete');
+  await screen.findByText('Deleted');
+  await standIn.clearFaults();
+
+  await waitFor(() =>
+    expect(sendRequest).toHaveBeenCalledWith(expect.objectContaining({ method: 'delete' })),
+  );
+  await waitFor(async () => expect(await listReasons()).toEqual([]));
+});
+
+test('a week that the server refuses can be opened from Home and discarded', async () => {
+  const { device } = await renderSignedInApp();
+  await setOnline(device, false);
+  await pressButtons(/This week/, 'One hour more on Sunday', 'Save');
+  await clients.admin.put('/contractor', {
+    ...(await clients.admin.get('/contractor')),
+    weekStartDay: 1,
+  });
+  await setOnline(device, true);
+
+  await pressButtons('1 draft could not be synced', 'Discard my changes', 'Discard');
+
+  await screen.findByText('Latest updates');
+  expect(screen.queryByText('1 draft could not be synced')).not.toBeOnTheScreen();
 });
 
 test('a draft that changed elsewhere keeps the typed text, and saving again replaces the other', async () => {

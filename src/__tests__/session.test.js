@@ -40,6 +40,14 @@ test('a touch after 60 idle minutes ends the session instead of extending it', a
   expect(await screen.findByText(EXPIRY_MESSAGE)).toBeOnTheScreen();
 });
 
+test('the session ends by itself while the app stays open and idle', async () => {
+  await renderSignedInApp();
+
+  jest.setSystemTime(Date.now() + 60 * 60_000);
+
+  expect(await screen.findByText(EXPIRY_MESSAGE)).toBeOnTheScreen();
+});
+
 test('a touch extends the session', async () => {
   const { device } = await renderSignedInApp();
   jest.setSystemTime(Date.now() + 40 * 60_000);
@@ -54,8 +62,8 @@ test('a touch extends the session', async () => {
 test('a lost response to a refresh does not sign the user out', async () => {
   await renderSignedInApp();
   screen.unmount();
-  await advanceClocks({ minutes: 20 });
   await standIn.addFault({ mode: 'lose_response', pathPattern: '/auth/refresh' });
+  await advanceClocks({ minutes: 20 });
   await expect(getAccount()).rejects.toMatchObject({ code: 'network_unreachable' });
 
   await standIn.clearFaults();

@@ -34,8 +34,11 @@ export function useSignInSteps() {
 
 export async function signOut() {
   authApi.revokeSession(useSessionStore.getState().tokens.refreshToken);
-  await removeAllDrafts();
-  await endSession();
+  try {
+    await removeAllDrafts();
+  } finally {
+    await endSession();
+  }
 }
 
 export function useUpdatePasswordMutation() {

@@ -2,14 +2,14 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import { cacheRequestDraft } from './requests';
+import { cacheTimesheetDraft } from './timesheets';
 import { syncDraft } from '../services/drafts/draftSync';
 import { getDraft, useDraftStore } from '../store/draftStore';
 import { useIsOffline } from '../store/networkStore';
 import { invalidateResources } from '../store/queryCache';
 import { showErrorToast } from '../store/toastStore';
 import { sumDecimals } from '../utils/numbers';
-import { cacheRequestDraft } from './requests';
-import { cacheTimesheetDraft } from './timesheets';
 
 const SYNC_RETRY_INTERVAL_MS = 3000;
 
@@ -63,6 +63,11 @@ export function useSyncDraft() {
   );
 }
 
+/** False for a draft that a sync has changed or removed since the last render. */
+function isCurrentDraft(draft) {
+  return draft === getDraft(draft.id);
+}
+
 /** Uploads the queued drafts while the app is online. It never submits one. */
 export function useBackgroundDraftSync() {
   const syncQueuedDraft = useSyncDraft();
@@ -73,9 +78,7 @@ export function useBackgroundDraftSync() {
     if (isOffline || pendingDrafts.length === 0) return undefined;
 
     function syncPendingDrafts() {
-      for (const draft of pendingDrafts.filter(
-        (pendingDraft) => pendingDraft === getDraft(pendingDraft.id),
-      )) {
+      for (const draft of pendingDrafts.filter(isCurrentDraft)) {
         syncQueuedDraft(draft).catch((error) => {
           if (!error.isTransient) showErrorToast(error);
         });

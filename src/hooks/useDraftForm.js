@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useSyncDraft } from './drafts';
@@ -6,7 +7,7 @@ import { useFormSubmit } from './useFormSubmit';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useOnChange } from './useOnChange';
 import { useHasFormSnapshot, useScreenForm } from './useScreenForm';
-import { saveDraft } from '../store/draftStore';
+import { removeFormSnapshot, saveDraft } from '../store/draftStore';
 import { useIsOffline } from '../store/networkStore';
 import { showSuccessToast } from '../store/toastStore';
 
@@ -34,9 +35,12 @@ export function useDraftForm({
   const form = useScreenForm(schema, defaultValues);
   const guard = useLeaveGuard(form.formState.isDirty);
 
+  const route = useRoute();
   const isEdited = useHasFormSnapshot();
   useOnChange(defaultValues.base.version, () => {
-    if (!isEdited) form.reset(defaultValues);
+    if (isEdited) return;
+    form.reset(defaultValues);
+    removeFormSnapshot(route.key);
   });
 
   function queueDraft() {

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 
 /**
  * While `isGuarding`, holds back the header button, Android's back button and the iOS swipe.
- * The caller asks the user while `isAsking`; `leaveScreen` leaves without asking.
+ * The caller asks the user while `isConfirming`; `leaveScreen` leaves without asking.
  */
 export function useLeaveGuard(isGuarding) {
   const navigation = useNavigation();
@@ -23,7 +23,7 @@ export function useLeaveGuard(isGuarding) {
   }
 
   return {
-    isAsking: blockedAction !== null,
+    isConfirming: blockedAction !== null,
     leaveScreen,
     stayOnScreen: () => setBlockedAction(null),
   };

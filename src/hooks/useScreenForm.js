@@ -1,14 +1,9 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useEffectEvent } from 'react';
-import { useForm } from 'react-hook-form';
 
+import { useValidatedForm } from './useValidatedForm';
 import { saveFormSnapshot, useDraftStore } from '../store/draftStore';
-
-export function useValidatedForm(schema, defaultValues, options) {
-  return useForm({ resolver: yupResolver(schema), defaultValues, ...options });
-}
 
 function pickChangedValues({ getValues, formState }) {
   const entries = Object.entries(getValues());

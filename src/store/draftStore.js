@@ -46,6 +46,8 @@ export async function openDraftStore(userStorage) {
   closeDraftStore();
   useDraftStore.persist.setOptions({ storage: createJSONStorage(() => userStorage) });
   await useDraftStore.persist.rehydrate();
+  // rehydrate() ignores a failed read, and the next write would then replace the stored drafts.
+  if (!useDraftStore.persist.hasHydrated()) throw new Error('reading the stored drafts failed');
 }
 
 export function useDraftCount() {

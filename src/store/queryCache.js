@@ -37,16 +37,27 @@ const QUERY_ROOTS_BY_RESOURCE = {
     'candidates',
     'delegations',
     'invitations',
+    'processing',
+    'reports',
     'vacation',
     'audit',
   ],
   contractor: ['account', 'contractor', 'dashboard', 'requests', 'timesheets', 'vacation', 'audit'],
-  holiday: ['holidays', 'dashboard', 'requests', 'timesheets', 'vacation', 'audit'],
+  holiday: ['holidays', 'reports', 'dashboard', 'requests', 'timesheets', 'vacation', 'audit'],
   document: ['documents', 'dashboard', 'candidates'],
   dependent: ['dependents', 'documents'],
   candidate: ['candidates'],
   site: ['sites', 'roster', 'audit'],
-  delegation: ['delegations', 'dashboard', 'approvals', 'users', 'team', 'audit'],
+  delegation: [
+    'delegations',
+    'requests',
+    'timesheets',
+    'dashboard',
+    'approvals',
+    'users',
+    'team',
+    'audit',
+  ],
   notification: ['notifications', 'dashboard'],
   invitation: ['invitations', 'users'],
 };
@@ -62,21 +73,26 @@ export function createQueryClient() {
   });
 }
 
-export function invalidateResources(queryClient, resources) {
+export async function invalidateResources(queryClient, resources) {
   const queryRoots = resources.flatMap((resource) => QUERY_ROOTS_BY_RESOURCE[resource] ?? []);
-  return queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => queryRoots.includes(queryKey[0]),
+  const predicate = ({ queryKey }) => queryRoots.includes(queryKey[0]);
+  const firstFetchCount = queryClient.isFetching({
+    predicate: (query) => predicate(query) && query.state.data === undefined,
   });
+
+  await queryClient.invalidateQueries({ predicate });
+  // Invalidation does not restart a first fetch, whose response may predate the change.
+  if (firstFetchCount > 0) await queryClient.invalidateQueries({ predicate });
 }
 
-function keepFirstPage(data) {
+function truncateToFirstPage(data) {
   if (!data?.pages) return data;
   return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
 }
 
 /** A query whose last refetch failed is stored with the data that it still holds. */
 function buildStoredQuery(query) {
-  const data = keepFirstPage(query.state.data);
+  const data = truncateToFirstPage(query.state.data);
   const resetState = { status: 'success', error: null, fetchFailureReason: null };
   return { ...query, state: { ...query.state, ...resetState, data, isInvalidated: true } };
 }

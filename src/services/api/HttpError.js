@@ -21,7 +21,7 @@ export class HttpError extends Error {
     return this.status === null || this.status >= 500;
   }
 
-  /** True when the server answered with a 4xx status. */
+  /** True when the server responded with a 4xx status. */
   get isClientError() {
     return !this.isTransient;
   }
@@ -33,7 +33,7 @@ export class HttpError extends Error {
 
 /** @returns {Partial<import('./schema').ErrorResponse>} */
 function readErrorBody({ data, headers, config }) {
-  // A proxy answers with HTML or plain text.
+  // A proxy responds with HTML or plain text.
   if (!headers['content-type']?.includes('json')) return {};
   return config.responseType === 'arraybuffer' ? JSON.parse(new TextDecoder().decode(data)) : data;
 }

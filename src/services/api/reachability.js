@@ -3,7 +3,7 @@ import { useNetworkStore } from '../../store/networkStore';
 
 let activeProbe = null;
 
-/** Records whether the server answers, which tells one lost call from an outage. */
+/** Records whether the server responds, which distinguishes one lost call from an outage. */
 export function probeServer() {
   activeProbe ??= transport
     .get('/health')

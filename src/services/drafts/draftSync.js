@@ -2,10 +2,11 @@ import { DRAFT_ENDPOINTS } from './draftEndpoints';
 import { getDraft, removeDraft, updateDraft } from '../../store/draftStore';
 import { getSignedInUserId } from '../../store/sessionStore';
 import { HttpError } from '../api/HttpError';
+import { deleteRequest } from '../api/requests';
 
 const activeSyncs = new Map();
 
-/** Tells the app's own earlier write, whose response was lost, from a change made elsewhere. */
+/** Distinguishes the app's own earlier write from a change made elsewhere. */
 async function resolveConflict(draft, error) {
   const { findRecord, hasContent, writeRecord } = DRAFT_ENDPOINTS[draft.kind];
   const record = await findRecord(draft.id);
@@ -37,16 +38,26 @@ async function writeDraft(draft) {
   }
 }
 
+function isEditedSince(draft) {
+  const currentDraft = getDraft(draft.id);
+  return Boolean(currentDraft) && currentDraft.content !== draft.content && !currentDraft.failure;
+}
+
 async function uploadLatestContent(id, cacheRecord) {
   const draft = getDraft(id);
-  const record = await writeDraft(draft);
-
-  const currentDraft = getDraft(id);
-  if (currentDraft && currentDraft.content !== draft.content) {
+  let record;
+  try {
+    record = await writeDraft(draft);
     updateDraft(id, { baseVersion: record.version });
-    return uploadLatestContent(id, cacheRecord);
+  } catch (error) {
+    // The edit may have corrected what the server refused.
+    if (error.isTransient || !isEditedSince(draft)) throw error;
   }
-  cacheRecord(record);
+  if (isEditedSince(draft)) return uploadLatestContent(id, cacheRecord);
+
+  const isDeleted = !getDraft(id) && draft.kind === 'request' && draft.baseVersion === null;
+  if (isDeleted) await deleteRequest(record);
+  else cacheRecord(record);
   removeDraft(id);
   return record;
 }
