@@ -39,12 +39,15 @@ class PreviewApp {
   /** Taps the controls in order, preferring a whole name to a part of one. */
   async tapControls(...labels) {
     for (const label of labels) {
-      const roles = label.startsWith('tabs.') ? ['tab'] : CONTROL_ROLES;
+      const isTab = label.startsWith('tabs.');
+      const roles = isTab ? ['tab'] : CONTROL_ROLES;
       const pattern = this.buildPattern(label);
       const matches = this.getControls(roles, pattern);
       const exactMatches = this.getControls(roles, new RegExp(`^(${pattern.source})$`));
       await matches.first().waitFor();
-      await ((await exactMatches.count()) > 0 ? exactMatches : matches).first().click();
+      // A tab's name changes when its count arrives.
+      const isExact = !isTab && (await exactMatches.count()) > 0;
+      await (isExact ? exactMatches : matches).first().click();
     }
   }
 

@@ -3,10 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Caption } from './AppText';
 import { Chevron, IconCircle } from './Icon';
 import { Touchable } from './Touchable';
-import { useTextWidth } from '../../hooks/useTextWidth';
+import { useIsNarrow } from '../../hooks/useTextWidth';
 import { sizes, spacing } from '../../theme/tokens';
 
-const MIN_WIDTH_FOR_END_BADGE = 360;
 const MIN_TITLE_WIDTH = 112;
 
 /** The badge drops under a title that leaves it no room. */
@@ -42,11 +41,16 @@ export function ListRow({
   children,
   ...pressableProps
 }) {
+  const isNarrow = useIsNarrow();
   // In the title's line, the badge leaves the subtitle the whole width of the row.
-  const isBadgeInTitle = useTextWidth() < MIN_WIDTH_FOR_END_BADGE || hasLongSubtitle;
+  const isBadgeInTitle = isNarrow || hasLongSubtitle;
   const content = (
     <>
-      {icon ? <IconCircle icon={icon} tone={tone} /> : leading}
+      {icon ? (
+        <IconCircle icon={icon} tone={tone} size={isNarrow ? spacing.xl : sizes.touchTarget} />
+      ) : (
+        leading
+      )}
       <View style={styles.text}>
         <TitleLine title={title} variant={titleVariant} badge={isBadgeInTitle && badge} />
         {subtitle ? <Caption>{subtitle}</Caption> : null}

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
+import { IconButton } from './IconButton';
 import { useOnChange } from '../../hooks/useOnChange';
 import { SearchIcon, XIcon } from '../../theme/icons';
 import { colors, spacing } from '../../theme/tokens';
 import { normalizeDigits } from '../../utils/numbers';
 import { TextBox } from '../forms/TextBox';
-import { IconButton } from './IconButton';
 
 const SEARCH_DELAY_MS = 250;
 

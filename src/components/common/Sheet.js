@@ -3,12 +3,12 @@ import { Modal, Pressable, ScrollView, StyleSheet, TextInput, View } from 'react
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScrollIntoViewContext, useScrollIntoView } from '../../hooks/useScrollIntoView';
-import { XIcon } from '../../theme/icons';
-import { colors, radii, spacing } from '../../theme/tokens';
 import { AppText, Caption } from './AppText';
 import { IconButton } from './IconButton';
 import { ToastHost } from './Toast';
+import { ScrollIntoViewContext, useScrollIntoView } from '../../hooks/useScrollIntoView';
+import { XIcon } from '../../theme/icons';
+import { colors, radii, spacing } from '../../theme/tokens';
 
 function SheetBody({ isKeyboardVisible, children }) {
   const { scrollRef, contentRef, scrollIntoView } = useScrollIntoView();

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAccount } from '../../hooks/account';
 import { useDashboardQuery } from '../../hooks/dashboard';
+import { useIsNarrow } from '../../hooks/useTextWidth';
 import { useIsOffline } from '../../store/networkStore';
 import { BellIcon } from '../../theme/icons';
 import { colors, radii, spacing } from '../../theme/tokens';
@@ -32,13 +33,14 @@ function HomeHeader({ unreadCount = 0 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
+  const isNarrow = useIsNarrow();
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
 
   return (
     <View style={[styles.header, { paddingTop }]}>
       <View style={styles.greeting}>
         <AppText
-          variant="headline"
+          variant={isNarrow ? 'title' : 'headline'}
           role="heading"
           color={colors.textInverse}
           maxFontSizeMultiplier={1.3}

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDashboardQuery } from '../../hooks/dashboard';
-import { CalendarClockIcon, FileTextIcon, TreePalmIcon } from '../../theme/icons';
 import { Prompts } from './Prompts';
 import { ShortcutSection } from './Tile';
+import { useDashboardQuery } from '../../hooks/dashboard';
+import { CalendarClockIcon, FileTextIcon, TreePalmIcon } from '../../theme/icons';
 
 const SHORTCUT_ICONS = {
   RequestList: FileTextIcon,

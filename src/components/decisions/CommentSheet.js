@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { useValidatedForm } from '../../hooks/useScreenForm';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { requiredTextSchema } from '../../utils/fieldSchemas';
 import { getFirstName } from '../../utils/text';
 import { Notice } from '../common/Notice';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
-import { useValidatedForm } from '../../hooks/useScreenForm';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { normalizeDigits } from '../../utils/numbers';
 import { FormSheet } from '../forms/FormSheet';
 import { TextField } from '../forms/TextField';

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FileSourceButtons } from './FileSourceButtons';
+import { UploadDetailsSheet } from './UploadDetailsSheet';
+import { UploadRow } from './UploadRow';
 import { useDevice } from '../../hooks/useDevice';
 import { showSuccessToast } from '../../store/toastStore';
 import { spacing } from '../../theme/tokens';
 import { RowGroup } from '../common/Card';
-import { LeaveQuestion } from '../common/LeaveQuestion';
-import { FileSourceButtons } from './FileSourceButtons';
-import { UploadDetailsSheet } from './UploadDetailsSheet';
-import { UploadRow } from './UploadRow';
+import { LeaveConfirmation } from '../common/LeaveConfirmation';
 
 /**
  * Picks files, asks for their type, and uploads them. The parent holds the running `uploads`.
@@ -82,7 +82,7 @@ export function StandaloneUploader(props) {
         updateUploads={setUploads}
         onUploaded={() => showSuccessToast(t('documents.uploaded'))}
       />
-      <LeaveQuestion isGuarding={uploads.length > 0} message={t('documents.leaveMessage')} />
+      <LeaveConfirmation isGuarding={uploads.length > 0} message={t('documents.leaveMessage')} />
     </>
   );
 }

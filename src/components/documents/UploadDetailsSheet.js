@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { useValidatedForm } from '../../hooks/useScreenForm';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { UploadIcon } from '../../theme/icons';
 import { requiredChoiceSchema } from '../../utils/fieldSchemas';
 import { buildOptions } from '../../utils/options';

@@ -2,15 +2,13 @@ import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { FieldFrame, IsPairedContext } from './FieldFrame';
-import { useTextWidth } from '../../hooks/useTextWidth';
+import { useIsNarrow } from '../../hooks/useTextWidth';
 import { spacing } from '../../theme/tokens';
-
-const MIN_WIDTH_FOR_PAIR = 340;
 
 /** Two fields side by side above one full-width error, or one under the other if space is short. */
 export function FieldPair({ names, children: [firstField, secondField] }) {
   const { errors } = useFormState({ name: names });
-  const isPaired = useTextWidth() >= MIN_WIDTH_FOR_PAIR;
+  const isPaired = !useIsNarrow();
 
   return (
     <FieldFrame error={isPaired ? (errors[names[0]] ?? errors[names[1]]) : undefined}>

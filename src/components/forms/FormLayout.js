@@ -54,7 +54,7 @@ export function FormLayout({ form, guard, saveButton, submitButton, hint, childr
         <Button {...saveButton} variant={submitButton ? 'secondary' : 'primary'} />
         {submitButton && <Button requiresConnection {...submitButton} />}
       </ActionBar>
-      {guard.isAsking && <UnsavedChangesSheet guard={guard} saveButton={saveButton} />}
+      {guard.isConfirming && <UnsavedChangesSheet guard={guard} saveButton={saveButton} />}
     </FormProvider>
   );
 }

@@ -9,7 +9,7 @@ import { SheetActions } from '../common/ConfirmSheet';
 import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
 
-function DiscardQuestion({ onKeep, onDiscard }) {
+function DiscardConfirmation({ onKeep, onDiscard }) {
   const { t } = useTranslation();
   return (
     <>
@@ -25,25 +25,26 @@ function DiscardQuestion({ onKeep, onDiscard }) {
 /** A short form in a sheet. It closes when `onSubmit` succeeds, and asks before it drops changes. */
 export function FormSheet({ form, submitButton, onSubmit, onClose, children, ...sheetProps }) {
   const { isDirty } = useFormState({ control: form.control });
-  const question = useDisclosure();
+  const confirmation = useDisclosure();
+  const requestClose = isDirty ? confirmation.open : onClose;
   const [submitForm, isSubmitting] = useFormSubmit(form, async (values) => {
     await onSubmit(values);
     onClose();
   });
 
-  const actions = question.isOpen ? (
-    <DiscardQuestion onKeep={question.close} onDiscard={onClose} />
+  const actions = confirmation.isOpen ? (
+    <DiscardConfirmation onKeep={confirmation.close} onDiscard={onClose} />
   ) : (
     <SheetActions
       {...submitButton}
       isLoading={isSubmitting}
       onPress={submitForm}
-      onCancel={onClose}
+      onCancel={requestClose}
     />
   );
 
   return (
-    <Sheet {...sheetProps} actions={actions} onClose={isDirty ? question.open : onClose}>
+    <Sheet {...sheetProps} actions={actions} onClose={requestClose}>
       <FormProvider {...form}>{children}</FormProvider>
     </Sheet>
   );

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from './FormSheet';
-import { useValidatedForm } from '../../hooks/useScreenForm';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { showSuccessToast } from '../../store/toastStore';
 
 /** Adds a small record, or edits `record` if it has an id. `children` are its fields. */

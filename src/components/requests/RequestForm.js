@@ -92,7 +92,7 @@ export function RequestForm({ initialRequest, request = initialRequest, isNew })
     submitRecord,
   });
   const { form, guard } = layoutProps;
-  const isKeptAsDraft =
+  const isSavedAsDraft =
     isNew &&
     request.version !== null &&
     request.status === 'draft' &&
@@ -106,13 +106,13 @@ export function RequestForm({ initialRequest, request = initialRequest, isNew })
   }
 
   return (
-    <FormLayout {...layoutProps} hint={isKeptAsDraft && t('requests.keptAsDraft')}>
+    <FormLayout {...layoutProps} hint={isSavedAsDraft && t('requests.keptAsDraft')}>
       <DraftFailureNotice draftId={id} onDiscard={guard.leaveScreen} onCopy={copyToNewDraft} />
       <ReviewComment history={request.history} />
       <Fields type={type} />
       <AttachmentField label={t('documents.attachments')} maxCount={MAX_ATTACHMENT_COUNT} />
       <Recipient type={type} />
-      {(!isNew || isKeptAsDraft) && request.status === 'draft' && (
+      {(!isNew || isSavedAsDraft) && request.status === 'draft' && (
         <DeleteDraftButton request={request} onDeleted={guard.leaveScreen} />
       )}
     </FormLayout>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/useTextWidth';
 import { colors, spacing, tones } from '../../theme/tokens';
 import { getWeekdayIndex, parseCalendarDate } from '../../utils/calendar';
 import { formatHours } from '../../utils/numbers';
@@ -38,6 +39,7 @@ function OvertimeLabel({ hours, approvedHours }) {
 
 function DayDetails({ day, entry, isEditable }) {
   const { t } = useTranslation();
+  const context = useIsNarrow() ? 'short' : undefined;
   const dayOffName = getDayOffName(day, t);
   const showsSite = !dayOffName || entry.regularHours > 0 || entry.overtimeReferenceHours > 0;
   const hasDetails =
@@ -59,7 +61,7 @@ function DayDetails({ day, entry, isEditable }) {
       />
       {(entry.note !== '' || (isEditable && !hasDetails)) && (
         <AppText variant="footnote" color={colors.textMuted}>
-          {entry.note || t('timesheets.addDetails')}
+          {entry.note || t('timesheets.addDetails', { context })}
         </AppText>
       )}
     </View>

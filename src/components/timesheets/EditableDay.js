@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DayRow } from './DayRow';
 import { HoursStepper } from './HoursStepper';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useValidatedForm } from '../../hooks/useScreenForm';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { getWeekdayIndex } from '../../utils/calendar';
 import { formatCalendarDate, getWeekdayName } from '../../utils/dateFormat';
 import { formatHours } from '../../utils/numbers';

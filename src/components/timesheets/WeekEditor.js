@@ -2,6 +2,8 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { EditableDay } from './EditableDay';
+import { WeekTotal } from './WeekTotal';
 import { useToday } from '../../hooks/account';
 import { useQueuedDraft } from '../../hooks/drafts';
 import { useTimesheetActionMutation, useWeekQuery } from '../../hooks/timesheets';
@@ -26,8 +28,6 @@ import { ConfirmSheet } from '../common/ConfirmSheet';
 import { ReviewComment } from '../decisions/ReviewComment';
 import { DraftFailureNotice } from '../drafts/DraftFailureNotice';
 import { FormLayout } from '../forms/FormLayout';
-import { EditableDay } from './EditableDay';
-import { WeekTotal } from './WeekTotal';
 
 function LiveWeekTotal() {
   const entries = useWatch({ name: 'entries' });
@@ -88,11 +88,11 @@ export function WeekEditor({ week }) {
     },
   });
 
-  const emptyWeekQuestion = useDisclosure();
+  const emptyWeekConfirmation = useDisclosure();
 
   function submitUnlessEmpty() {
     if (hasHours(layoutProps.form.getValues())) layoutProps.submitButton.onPress();
-    else emptyWeekQuestion.open();
+    else emptyWeekConfirmation.open();
   }
 
   return (
@@ -116,14 +116,14 @@ export function WeekEditor({ week }) {
           <EditableDay key={day.date} day={day} index={index} />
         ))}
       </RowGroup>
-      {emptyWeekQuestion.isOpen && (
+      {emptyWeekConfirmation.isOpen && (
         <ConfirmSheet
           title={t('timesheets.noHoursTitle')}
           message={t('timesheets.noHoursMessage')}
           confirmLabel={t('actions.submit')}
           variant="primary"
           onConfirm={layoutProps.submitButton.onPress}
-          onClose={emptyWeekQuestion.close}
+          onClose={emptyWeekConfirmation.close}
         />
       )}
     </FormLayout>

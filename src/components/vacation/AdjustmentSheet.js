@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { useNewRecordId } from '../../hooks/useNewRecordId';
-import { useValidatedForm } from '../../hooks/useScreenForm';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useCreateAdjustmentMutation } from '../../hooks/vacation';
 import { showSuccessToast } from '../../store/toastStore';
 import { buildDecimalSchema, requiredTextSchema } from '../../utils/fieldSchemas';

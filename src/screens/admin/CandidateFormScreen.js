@@ -6,7 +6,7 @@ import { Screen } from '../../components/common/Screen';
 import { FormLayout } from '../../components/forms/FormLayout';
 import { EmailField, TextField } from '../../components/forms/TextField';
 import { useCandidateQuery, useSaveCandidateMutation } from '../../hooks/candidates';
-import { useNewRecordId } from '../../hooks/useNewRecordId';
+import { useRouteRecordId } from '../../hooks/useNewRecordId';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import {
   buildCandidateBody,
@@ -21,7 +21,7 @@ function buildDetailAction({ id }) {
 function CandidateForm({ candidate }) {
   const { t } = useTranslation();
   const saveCandidate = useSaveCandidateMutation();
-  const newId = useNewRecordId();
+  const newId = useRouteRecordId();
   const layoutProps = useRecordForm({
     schema: candidateSchema,
     defaultValues: buildCandidateFormValues(candidate),

@@ -16,7 +16,7 @@ import { PersonHeader } from '../../components/people/PersonHeader';
 import { ReplacementField } from '../../components/people/UserFields';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useDeactivateUserMutation, useUserOpenItemsQuery, useUserQuery } from '../../hooks/users';
-import { useValidatedForm } from '../../hooks/useScreenForm';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { showSuccessToast } from '../../store/toastStore';
 import { TriangleAlertIcon, UserRoundXIcon } from '../../theme/icons';
 import { spacing } from '../../theme/tokens';

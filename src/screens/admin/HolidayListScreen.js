@@ -23,7 +23,7 @@ import {
   useSaveHolidayMutation,
 } from '../../hooks/holidays';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useValidatedForm } from '../../hooks/useScreenForm';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { showSuccessToast } from '../../store/toastStore';
 import { CalendarDaysIcon, PlusIcon } from '../../theme/icons';
 import { parseCalendarDate } from '../../utils/calendar';

@@ -6,7 +6,7 @@ import { Button } from '../../components/common/Button';
 import { CheckboxRow } from '../../components/common/Checkbox';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
 import { FilterChips } from '../../components/common/FilterChips';
-import { LeaveQuestion } from '../../components/common/LeaveQuestion';
+import { LeaveConfirmation } from '../../components/common/LeaveConfirmation';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
 import { SearchBar } from '../../components/common/SearchBar';
@@ -49,14 +49,13 @@ function SheetReadyScreen({ rows }) {
           onPress: shareSheet,
         }}
       />
-      <LeaveQuestion isGuarding={!isShared} message={t('invitations.sheetReadyMessage')} />
+      <LeaveConfirmation isGuarding={!isShared} message={t('invitations.sheetReadyMessage')} />
     </Screen>
   );
 }
 
 export function PasswordSheetScreen() {
   const { t } = useTranslation();
-  const { files } = useDevice();
   const account = useAccount();
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState('invited');

@@ -16,7 +16,7 @@ import {
 } from '../../hooks/delegations';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useOwner } from '../../hooks/useOwner';
-import { useValidatedForm } from '../../hooks/useScreenForm';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { showSuccessToast } from '../../store/toastStore';
 import { UserRoundCheckIcon } from '../../theme/icons';
 import { formatDateRange } from '../../utils/dateFormat';

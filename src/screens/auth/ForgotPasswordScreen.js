@@ -6,7 +6,7 @@ import { Notice } from '../../components/common/Notice';
 import { EmailField } from '../../components/forms/TextField';
 import { useSignInSteps } from '../../hooks/auth';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useValidatedForm } from '../../hooks/useScreenForm';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { InfoIcon } from '../../theme/icons';
 import { emailSchema } from '../../utils/fieldSchemas';
 

@@ -5,7 +5,7 @@ import { AuthFormScreen } from '../../components/account/AuthFormScreen';
 import { NewPasswordField } from '../../components/account/NewPasswordField';
 import { useSignInSteps } from '../../hooks/auth';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useValidatedForm } from '../../hooks/useScreenForm';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { newPasswordSchema } from '../../utils/fieldSchemas';
 
 const schema = object({ password: newPasswordSchema });

@@ -15,7 +15,7 @@ import { TextButton } from '../../components/common/TextButton';
 import { EmailField, PasswordField } from '../../components/forms/TextField';
 import { useSignInSteps } from '../../hooks/auth';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useValidatedForm } from '../../hooks/useScreenForm';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { describeError } from '../../i18n/errorMessages';
 import { useIsOffline } from '../../store/networkStore';
 import { useSessionStore } from '../../store/sessionStore';

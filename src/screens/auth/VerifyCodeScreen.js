@@ -7,7 +7,7 @@ import { TextButton } from '../../components/common/TextButton';
 import { useSignInSteps } from '../../hooks/auth';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useValidatedForm } from '../../hooks/useScreenForm';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { showSuccessToast } from '../../store/toastStore';
 import { buildMessage } from '../../utils/fieldSchemas';
 

@@ -15,7 +15,7 @@ import {
   useDependentsQuery,
   useSaveDependentMutation,
 } from '../../hooks/dependents';
-import { useNewRecordId } from '../../hooks/useNewRecordId';
+import { useRouteRecordId } from '../../hooks/useNewRecordId';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import {
   finishedUploadsSchema,
@@ -41,7 +41,7 @@ function buildReturnAction({ id }) {
 export function DependentFormScreen({ route }) {
   const { dependent: openedDependent = BLANK_DEPENDENT, returnsToRequest } = route.params;
   const { t } = useTranslation();
-  const newId = useNewRecordId();
+  const newId = useRouteRecordId();
   const today = useToday();
   const saveDependent = useSaveDependentMutation();
   const deleteDependent = useDeleteDependentMutation();

@@ -16,6 +16,7 @@ import { BalanceGauge } from '../../components/vacation/BalanceGauge';
 import { useAccount } from '../../hooks/account';
 import { useStatusCounts, useWeekWithDraft } from '../../hooks/drafts';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
+import { useIsNarrow } from '../../hooks/useTextWidth';
 import { ITEM_TYPE_ICONS } from '../../theme/appearances';
 import { CalendarClockIcon } from '../../theme/icons';
 import { statusTones } from '../../theme/tokens';
@@ -68,6 +69,7 @@ function StatusCounts({ statusCounts }) {
 
 export function EmployeeHomeScreen({ navigation }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { yearlyEntitlement } = useAccount();
   const { openNewRequest } = useRecordNavigation();
 
@@ -90,7 +92,7 @@ export function EmployeeHomeScreen({ navigation }) {
                 </BalanceGauge>
               }
               title={t('home.vacationAvailable')}
-              titleVariant="subtitle"
+              titleVariant={isNarrow ? 'bodyStrong' : 'subtitle'}
               subtitle={t('home.vacationSummary', { ...dashboard.balance, yearlyEntitlement })}
               onPress={() => navigation.navigate('VacationBalance')}
             />

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryFallback } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
+import { DraftFormFallback } from '../../components/drafts/DraftFormFallback';
 import { RequestForm } from '../../components/requests/RequestForm';
 import { useAccount, useToday } from '../../hooks/account';
 import { useRequestQuery } from '../../hooks/requests';
@@ -31,7 +31,7 @@ export function RequestFormScreen({ route }) {
       {initialRequest ? (
         <RequestForm initialRequest={initialRequest} request={query.data} isNew={isNew} />
       ) : (
-        <QueryFallback query={query} />
+        <DraftFormFallback query={query} />
       )}
     </Screen>
   );

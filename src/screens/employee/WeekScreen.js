@@ -1,14 +1,15 @@
 import { useState } from 'react';
 
 import { StatusBadge } from '../../components/common/Badge';
-import { QueryFallback } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
+import { DraftFormFallback } from '../../components/drafts/DraftFormFallback';
 import { TimesheetView } from '../../components/timesheets/TimesheetView';
 import { WeekEditor } from '../../components/timesheets/WeekEditor';
 import { useAccount } from '../../hooks/account';
 import { useQueuedDraft } from '../../hooks/drafts';
 import { useWeekQuery } from '../../hooks/timesheets';
 import { useHasFormSnapshot } from '../../hooks/useScreenForm';
+import { getDraft } from '../../store/draftStore';
 import { useIsOffline } from '../../store/networkStore';
 import { formatWeek } from '../../utils/dateFormat';
 import { buildBlankWeek } from '../../utils/weekForm';
@@ -27,8 +28,11 @@ export function WeekScreen({ route }) {
   const { weekStart, isNew } = route.params;
   const account = useAccount();
   const query = useWeekQuery(weekStart);
-  const [startedOffline] = useState(useIsOffline());
-  const week = query.data ?? (isNew && startedOffline ? buildBlankWeek(weekStart, account) : null);
+  const isOffline = useIsOffline();
+  const [opensWithoutServer] = useState(() => (isNew && isOffline) || Boolean(getDraft(weekStart)));
+  // After a change of weekStartDay, the server's week starts on another date than a queued one.
+  const isLocal = opensWithoutServer && query.data?.weekStart !== weekStart;
+  const week = isLocal ? buildBlankWeek(weekStart, account) : query.data;
 
   return (
     <Screen
@@ -36,7 +40,7 @@ export function WeekScreen({ route }) {
       query={query}
       headerAction={week && <StatusBadge status={week.timesheet?.status ?? 'notStarted'} />}
     >
-      {week ? <WeekContent week={week} query={query} /> : <QueryFallback query={query} />}
+      {week ? <WeekContent week={week} query={query} /> : <DraftFormFallback query={query} />}
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { NewPasswordField } from '../../components/account/NewPasswordField';
 import { PasswordField } from '../../components/forms/TextField';
 import { useUpdatePasswordMutation } from '../../hooks/auth';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useValidatedForm } from '../../hooks/useScreenForm';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { showSuccessToast } from '../../store/toastStore';
 import { currentPasswordSchema, newPasswordSchema } from '../../utils/fieldSchemas';
 

@@ -9,6 +9,7 @@ import {
   renderTab,
 } from '../../../../dev/testing/testApp';
 import {
+  advanceClocks,
   clients,
   logins,
   postAction,
@@ -162,4 +163,31 @@ test("payroll links to the month's first missing week", async () => {
   await pressButtons('Reports', /timesheets are missing/);
 
   expect(await screen.findByText('10–16 Jan')).toBeOnTheScreen();
+});
+
+test('a site can be edited', async () => {
+  await clients.admin.post('/sites', { code: 'JUB-02', name: 'Tank farm' });
+  await renderSignedInApp(logins.admin);
+  await pressButtons('Sites', /Tank farm/);
+  await enterText('Client', 'Eastern Petrochemical');
+
+  await pressButtons('Save');
+
+  expect(await screen.findByText('JUB-02 · Eastern Petrochemical')).toBeOnTheScreen();
+});
+
+test("one site's client statement can be shared", async () => {
+  const { id, version } = await submitWeek(clients.employee, '2026-12-20');
+  await clients.approver.post(`/timesheets/${id}/approve`, { version });
+  const { device } = await renderSignedInApp(logins.admin);
+  await pressButtons('Reports');
+  await pressControl('radio', 'Client statement');
+
+  await pressButtons('Share the statement for JUB-02');
+
+  await waitFor(() =>
+    expect(device.files.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ name: 'client-statement-2026-12-JUB-02.xlsx' }),
+    ),
+  );
 });

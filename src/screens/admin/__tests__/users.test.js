@@ -146,3 +146,12 @@ test("a restored form keeps another administrator's changes to other fields", as
   expect(await screen.findByDisplayValue('09999')).toBeOnTheScreen();
   expect(await screen.findByDisplayValue('Imran Ali Khan')).toBeOnTheScreen();
 });
+
+test('Reset password shows the temporary password that is mailed', async () => {
+  await renderTab(logins.admin, 'Users');
+
+  await pressButtons(/Imran Khan/, 'Reset password', 'Reset password');
+
+  const password = (await screen.findByText(/^\w{4}-\w{4}-\w{4}$/)).props.children;
+  expect((await standIn.listMails(logins.employee.email)).at(-1).body).toContain(password);
+});

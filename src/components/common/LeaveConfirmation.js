@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { ConfirmSheet } from './ConfirmSheet';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 
 /** While `isGuarding`, asks before the user leaves the screen. */
-export function LeaveQuestion({ isGuarding, message }) {
+export function LeaveConfirmation({ isGuarding, message }) {
   const { t } = useTranslation();
   const guard = useLeaveGuard(isGuarding);
-  if (!guard.isAsking || !isGuarding) return null;
+  if (!guard.isConfirming || !isGuarding) return null;
 
   return (
     <ConfirmSheet
