@@ -1,12 +1,14 @@
 /** Builds the iOS and Android bundles, and checks their contents and size. */
 const assert = require('node:assert/strict');
 const { execFileSync } = require('node:child_process');
-const { readFileSync } = require('node:fs');
+const { mkdirSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 
 const { EXPO_ENVIRONMENT } = require('./expo');
 
 const OUTPUT_DIRECTORY = 'dist';
+// Metro caches inlined variables under TMPDIR, and a release build must not get this script's URL.
+const CACHE_DIRECTORY = path.resolve('node_modules/.cache/bundle-check');
 const MAX_BUNDLE_BYTES = 7_000_000;
 const TEST_LOGIN_PATTERN = /@example\.com|crewdesk-demo/;
 const DEV_SOURCE_PATTERN = /^\/?(dev|e2e)\/|__tests__/;
@@ -15,6 +17,7 @@ function readOutputFile(relativePath) {
   return readFileSync(path.join(OUTPUT_DIRECTORY, relativePath));
 }
 
+mkdirSync(CACHE_DIRECTORY, { recursive: true });
 // The Hermes compiler has no build for Linux on Arm.
 const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
 execFileSync(
@@ -28,7 +31,12 @@ execFileSync(
   ],
   {
     stdio: ['ignore', 'ignore', 'inherit'],
-    env: { ...process.env, ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: 'https://api.example.com' },
+    env: {
+      ...process.env,
+      ...EXPO_ENVIRONMENT,
+      TMPDIR: CACHE_DIRECTORY,
+      EXPO_PUBLIC_API_URL: 'https://api.example.com',
+    },
   },
 );
 

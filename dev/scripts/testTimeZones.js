@@ -5,7 +5,7 @@ const TIME_ZONES = ['America/Toronto', 'Asia/Riyadh', 'Australia/Brisbane'];
 
 for (const timeZone of TIME_ZONES) {
   console.log(`TZ=${timeZone}`);
-  execFileSync('jest', ['--runInBand', 'src/utils/__tests__/calendar'], {
+  execFileSync('jest', ['--runInBand', '--verbose=false', 'src/utils/__tests__/calendar'], {
     stdio: 'inherit',
     env: { ...process.env, TZ: timeZone },
   });
