@@ -56,5 +56,10 @@ export function TemporaryPasswordScreen({ route, navigation }) {
 }
 
 const styles = StyleSheet.create({
-  password: { ...typography.display, color: colors.text, textAlign: 'center' },
+  password: {
+    ...typography.headline,
+    color: colors.text,
+    textAlign: 'center',
+    writingDirection: 'ltr',
+  },
 });

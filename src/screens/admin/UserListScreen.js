@@ -16,6 +16,7 @@ import { PersonRow } from '../../components/people/PersonRow';
 import { useInvitationProgressQuery } from '../../hooks/invitations';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useUserCountsQuery, useUsersQuery } from '../../hooks/users';
+import { useIsNarrow } from '../../hooks/useTextWidth';
 import {
   ChevronDownIcon,
   MailIcon,
@@ -51,6 +52,7 @@ export function UserListScreen({ route, navigation }) {
   const query = useUsersQuery({ search, status, role });
   const countsQuery = useUserCountsQuery({ search, role });
   const { data: progress } = useInvitationProgressQuery();
+  const isNarrow = useIsNarrow();
   const roleSheet = useDisclosure();
 
   function pickRole(nextRole) {
@@ -79,7 +81,7 @@ export function UserListScreen({ route, navigation }) {
       }
     >
       <SearchBar
-        placeholder={t('users.searchPlaceholder')}
+        placeholder={t(isNarrow ? 'common.search' : 'users.searchPlaceholder')}
         search={search}
         onSearch={(text) => navigation.setParams({ search: text })}
       >
